@@ -1,0 +1,27 @@
+import { once } from 'es-toolkit';
+import { initializeApp } from 'firebase-admin/app';
+import { onCall, onRequest } from 'firebase-functions/https';
+import type { GlobalOptions } from 'firebase-functions/options';
+
+import type { BackendAdapters } from './adapters';
+import { API_TIMEOUT_SECONDS } from './api/deduplicate';
+import { handleCall } from './api/handleCall';
+import { createContext } from './context';
+import { createGateway } from './gateway/createGateway';
+
+type DeploymentOptions = Pick<GlobalOptions, 'region' | 'secrets'>;
+
+/** Builds the Cloud Functions. `createAdapters` runs on the first request, when secrets exist. */
+export function createFunctions(createAdapters: () => BackendAdapters, options: DeploymentOptions) {
+  const getContext = once(() => createContext(initializeApp(), createAdapters()));
+  const getGateway = once(() => createGateway(getContext()));
+
+  return {
+    api: onCall({ ...options, timeoutSeconds: API_TIMEOUT_SECONDS }, (request) =>
+      handleCall(getContext(), request),
+    ),
+    gateway: onRequest(options, (request, response) => {
+      getGateway()(request, response);
+    }),
+  };
+}

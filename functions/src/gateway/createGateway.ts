@@ -1,0 +1,24 @@
+import express, { type Express } from 'express';
+
+import type { Health } from '@/shared/health';
+
+import type { Context } from '../context';
+
+export function createGateway(context: Context): Express {
+  const gateway = express();
+  gateway.get('/health', (_request, response) => {
+    const health: Health = {
+      service: 'panelhand',
+      apiVersion: 1,
+      firebase: context.firebaseConfig,
+    };
+    // The app reads the server's time from the Date header.
+    response.set({
+      'Cache-Control': 'no-store',
+      'Access-Control-Allow-Origin': '*',
+      'Access-Control-Expose-Headers': 'Date',
+    });
+    response.json(health);
+  });
+  return gateway;
+}

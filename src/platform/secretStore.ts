@@ -1,0 +1,6 @@
+/** Keys may contain only letters, digits, `.`, `-` and `_`. */
+export interface SecretStore {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export const ALARM_ERROR_CODES = [] as const;
+
+export const alarmOperations = {};

@@ -1,0 +1,3 @@
+export const CONTROL_ERROR_CODES = [] as const;
+
+export const controlOperations = {};

@@ -1,0 +1,3 @@
+export const MESSAGING_ERROR_CODES = [] as const;
+
+export const messagingOperations = {};

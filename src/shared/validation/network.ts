@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { failWith } from './codes';
+import { asciiInputSchema } from './text';
+
+export const DEFAULT_VNC_PORT = 5900;
+
+function isHost(text: string): boolean {
+  const endsInNumber = /(^|\.)\d+\.?$/.test(text);
+  return (endsInNumber ? z.regexes.ipv4 : z.regexes.hostname).test(text);
+}
+
+export const ipv4Schema = asciiInputSchema.regex(z.regexes.ipv4, failWith('ipInvalid'));
+
+/** An IPv4 address or a domain name. */
+export const hostSchema = asciiInputSchema.toLowerCase().refine(isHost, failWith('hostInvalid'));
+
+export const portSchema = z
+  .int(failWith('portInvalid'))
+  .min(1, failWith('portInvalid'))
+  .max(65535, failWith('portInvalid'));
+
+/** A port as typed into a text field. */
+export const portTextSchema = asciiInputSchema
+  .regex(/^\d+$/, failWith('portInvalid'))
+  .transform(Number)
+  .pipe(portSchema);
