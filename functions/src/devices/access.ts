@@ -2,7 +2,17 @@ import type { Timestamp } from 'firebase-admin/firestore';
 
 import type { Device } from '@/shared/documents/device';
 import type { Share } from '@/shared/documents/share';
+import { AppError } from '@/shared/errors';
 import { ALL_RIGHTS, NO_RIGHTS, pickRights, type Rights } from '@/shared/rights';
+
+/** Returns true if the device is in the device list of `userId`, with whatever rights. */
+export function hasAccess(userId: string, device: Device<Timestamp>): boolean {
+  return device.ownerId === userId || device.guestIds.includes(userId);
+}
+
+export function assertOwner(userId: string, device: Device<Timestamp>): void {
+  if (device.ownerId !== userId) throw new AppError('not-owner');
+}
 
 export function isShareExpired(share: Share<Timestamp>, now: number): boolean {
   return share.expiresAt !== null && share.expiresAt.toMillis() <= now;

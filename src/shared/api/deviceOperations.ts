@@ -50,6 +50,7 @@ const bulkResultSchema = z.object({
 });
 
 export type ShareExpiry = z.infer<typeof shareExpirySchema>;
+export type ShareRequest = z.infer<typeof shareRequestSchema>;
 export type BulkAction = z.infer<typeof bulkActionSchema>;
 export type BulkResult = z.infer<typeof bulkResultSchema>;
 

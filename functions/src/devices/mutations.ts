@@ -1,0 +1,56 @@
+import { ALL_RIGHTS } from '@/shared/rights';
+
+import type { NamedUser } from '../activity/buildActivity';
+import { getActiveShare, getGuest } from '../shares/mutations';
+import { assertOwner } from './access';
+import type { DeviceChange, DeviceMutation } from './deviceChange';
+
+/** Swaps the roles of `actor` and the guest. The former owner keeps all rights, without expiry. */
+export function createTransferMutation(actor: NamedUser, guestId: string): DeviceMutation {
+  return (state, now) => {
+    assertOwner(actor.id, state.device);
+    const newOwner = getGuest(getActiveShare(state, guestId, now));
+    const otherShares = state.shares.filter((share) => share.guestId !== guestId);
+    const formerOwnerShare = {
+      ...ALL_RIGHTS,
+      deviceId: state.deviceId,
+      guestId: actor.id,
+      guestName: actor.name,
+      expiresAt: null,
+      createdAt: now,
+    };
+    return {
+      fields: { ownerId: newOwner.id },
+      shares: [...otherShares, formerOwnerShare].map((share) => ({
+        ...share,
+        ownerId: newOwner.id,
+        ownerName: newOwner.name,
+      })),
+      activity: [{ event: { type: 'transferred' }, actor, subject: newOwner }],
+    };
+  };
+}
+
+/** `actor` is null if the server deletes the device. */
+export function buildDeletion(actor: NamedUser | null): DeviceChange {
+  return {
+    // The document stays until the clean-up, so the text that its owner entered is cleared now.
+    fields: { ownerId: null, name: '', notes: '', vncAddress: null },
+    shares: [],
+    activity: [{ event: { type: 'deleted' }, actor }],
+  };
+}
+
+export function createDeleteMutation(actor: NamedUser): DeviceMutation {
+  return ({ device }) => {
+    assertOwner(actor.id, device);
+    return buildDeletion(actor);
+  };
+}
+
+export function createPushMutation(actor: NamedUser, pushEnabled: boolean): DeviceMutation {
+  return ({ device }) => {
+    assertOwner(actor.id, device);
+    return { fields: { pushEnabled } };
+  };
+}
