@@ -17,6 +17,11 @@ export interface PasswordVerifier {
   verifyPassword(email: string, password: string): Promise<boolean>;
 }
 
+export interface GatewayProbe {
+  /** Rejects unless the gateway answers at its public address. */
+  checkHealth(): Promise<void>;
+}
+
 /** What an entry passes to the functions. A sender that is not configured is undefined. */
 export interface BackendAdapters {
   firebaseConfig: FirebaseConfig;
@@ -24,4 +29,5 @@ export interface BackendAdapters {
   mailSender?: MailSender;
   webhookSender: WebhookSender;
   passwordVerifier: PasswordVerifier;
+  gatewayProbe: GatewayProbe;
 }

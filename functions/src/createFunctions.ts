@@ -2,12 +2,15 @@ import { once } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import { onCall, onRequest } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
+import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { BackendAdapters } from './adapters';
 import { API_TIMEOUT_SECONDS } from './api/deduplicate';
 import { handleCall } from './api/handleCall';
 import { createContext } from './context';
 import { createGateway } from './gateway/createGateway';
+import { runDailyCleanup } from './jobs/runDailyCleanup';
+import { runMinuteJob } from './jobs/runMinuteJob';
 
 type DeploymentOptions = Pick<GlobalOptions, 'region' | 'secrets'>;
 
@@ -23,5 +26,12 @@ export function createFunctions(createAdapters: () => BackendAdapters, options: 
     gateway: onRequest(options, (request, response) => {
       getGateway()(request, response);
     }),
+    minuteJob: onSchedule({ ...options, schedule: '* * * * *', timeoutSeconds: 120 }, () =>
+      runMinuteJob(getContext()),
+    ),
+    dailyCleanup: onSchedule(
+      { ...options, schedule: '17 3 * * *', timeZone: 'UTC', timeoutSeconds: 1800 },
+      () => runDailyCleanup(getContext()),
+    ),
   };
 }

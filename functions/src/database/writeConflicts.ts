@@ -13,6 +13,11 @@ export function isWriteConflict(error: unknown): boolean {
   return error instanceof Error && 'code' in error && CONFLICT_STATUSES.includes(error.code);
 }
 
+/** Returns true if a `create` failed because the document exists. */
+export function isAlreadyExists(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
+}
+
 /** Optimistic concurrency: repeats `readAndWrite` until its preconditions hold. */
 export function retryOnConflict<Result>(readAndWrite: () => Promise<Result>): Promise<Result> {
   return pRetry(readAndWrite, {

@@ -12,11 +12,13 @@ import { addDevice } from './addDevice';
 import { mutateDevice } from './mutateDevices';
 import { replaceDevice } from './replaceDevice';
 import { runBulkAction, runSingleAction } from './runBulkAction';
+import { unpinDevice } from './unpinDevice';
 
 export const deviceHandlers: Handlers<typeof deviceOperations> = {
   addDevice,
   replaceDevice,
   runBulkAction,
+  unpinDevice,
 
   shareDevice: (context, { deviceId, ...request }) =>
     runSingleAction(context, deviceId, { type: 'share', ...request }),

@@ -3,9 +3,11 @@ import express, { type Express } from 'express';
 import type { Health } from '@/shared/health';
 
 import type { Context } from '../context';
+import { createPanelRouter } from './createPanelRouter';
+import { GatewayError, sendError } from './gatewayError';
 
 export function createGateway(context: Context): Express {
-  const gateway = express();
+  const gateway = express().disable('x-powered-by');
   gateway.get('/health', (_request, response) => {
     const health: Health = {
       service: 'panelhand',
@@ -20,5 +22,10 @@ export function createGateway(context: Context): Express {
     });
     response.json(health);
   });
+  gateway.use('/v1/panel', createPanelRouter(context));
+  gateway.use(({ method, path }) => {
+    throw new GatewayError('not-found', `There is no endpoint ${method} ${path}.`);
+  });
+  gateway.use(sendError);
   return gateway;
 }

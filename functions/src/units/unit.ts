@@ -4,6 +4,7 @@ import type { Timestamp } from 'firebase-admin/firestore';
 
 import type { Label } from '@/shared/validation/label';
 
+import type { Snapshot } from '../database/snapshots';
 import { hashText } from '../security/hashing';
 
 /** Firestore limits a sequential index to 500 writes/s, so the deadline index is sharded. */
@@ -30,12 +31,17 @@ export interface Unit {
   onlineSince: Timestamp | null;
   lastHeartbeatAt: Timestamp | null;
   shard: number;
+  /** The reported position. It changes only when the panel reports one 50 m or more away. */
   lat: number | null;
   lng: number | null;
   vnc: ReportedVnc | null;
   /** An increment makes the panel replace its VNC passwords and disconnect its viewers. */
   epoch: number;
+  /** The epoch in effect on the panel at its last heartbeat. */
+  appliedEpoch: number;
 }
+
+export type UnitSnapshot = Snapshot<Unit>;
 
 export interface UnitCredentials extends Label {
   secret: string;
@@ -54,5 +60,6 @@ export function buildUnit({ key, secret }: UnitCredentials): Unit {
     lng: null,
     vnc: null,
     epoch: 0,
+    appliedEpoch: 0,
   };
 }

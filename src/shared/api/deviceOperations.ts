@@ -75,6 +75,7 @@ export const deviceOperations = {
   replaceDevice: defineDeviceMutation(labelSchema.shape),
   transferDevice: defineDeviceMutation({ guestId: userIdSchema }),
   deleteDevice: defineDeviceMutation({}),
+  unpinDevice: defineDeviceMutation({}),
   shareDevice: defineDeviceMutation(shareRequestSchema.shape),
   /** An omitted `rights` or `expiry` stays unchanged. */
   updateShare: defineDeviceMutation({

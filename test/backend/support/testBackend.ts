@@ -32,6 +32,7 @@ export function createTestBackend({ clock = systemClock, adapters = {} } = {}) {
       smsSender: { sendSms: async (message) => void outbox.sms.push(message) },
       mailSender: { sendMail: async (message) => void outbox.mail.push(message) },
       webhookSender: { postJson: async (url, body) => void outbox.webhook.push({ url, body }) },
+      gatewayProbe: { checkHealth: async () => {} },
       ...adapters,
     },
     clock,
