@@ -32,12 +32,13 @@ service cloud.firestore {
       return data.keys().hasOnly(fields) && data.keys().hasAll(fields);
     }
 
-    function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
-    }
-
     function isInRange(value, min, max) {
       return value is number && value >= min && value <= max;
+    }
+
+    // Counts code points, as the app does. `size()` alone counts an emoji as two characters.
+    function isText(value, minLength, maxLength) {
+      return value is string && isInRange(value.replace('(?s).', '_').size(), minLength, maxLength);
     }
 
     function isUuid(id) {
@@ -129,7 +130,7 @@ service cloud.firestore {
           && isText(project.name, 1, 80)
           && isText(project.version, 1, 32)
           && project.downloadedAt is timestamp
-          && isText(project.previewUrl, 1, 400000)
+          && project.previewUrl.size() <= 400000
           && project.previewUrl.matches('(https://|data:image/(png|jpeg|webp);base64,).+');
       }
 
