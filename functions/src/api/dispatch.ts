@@ -4,10 +4,10 @@ import type { OperationDefinition } from '@/shared/api/defineOperation';
 import { operations } from '@/shared/api/operations';
 import { AppError } from '@/shared/errors';
 
-import type { Context, MemberContext } from '../context';
+import type { Context } from '../context';
 import { authenticateMember, type CallerToken } from './authenticate';
 import { deduplicateRequest } from './deduplicate';
-import type { PublicContext } from './handler';
+import type { MemberRequestContext, PublicContext } from './handler';
 import { handlers } from './handlers';
 
 export interface Caller {
@@ -16,7 +16,10 @@ export interface Caller {
 }
 
 /** `Handlers` has checked each handler against its definition, which a union cannot express. */
-type UntypedHandler = (context: PublicContext | MemberContext, input: unknown) => Promise<unknown>;
+type UntypedHandler = (
+  context: PublicContext | MemberRequestContext,
+  input: unknown,
+) => Promise<unknown>;
 
 const operationNames = Object.keys(operations) as (keyof typeof operations)[];
 
@@ -49,7 +52,7 @@ export async function dispatchRequest(
 
   const memberContext = await authenticateMember(context, caller.token);
   const input = parseInput(definition.input, request.input);
-  const execute = () => handler(memberContext, input);
+  const execute = () => handler({ ...memberContext, requestId: request.requestId }, input);
   if (!definition.deduplicated) return execute();
   return deduplicateRequest(memberContext, `${request.operation}:${request.requestId}`, execute);
 }

@@ -12,8 +12,13 @@ export interface PublicContext extends Context {
   clientIp: string;
 }
 
+export interface MemberRequestContext extends MemberContext {
+  /** A retry repeats the id of the first attempt. */
+  requestId: string;
+}
+
 export type Handler<Name extends OperationName> = (
-  context: Operations[Name]['access'] extends 'member' ? MemberContext : PublicContext,
+  context: Operations[Name]['access'] extends 'member' ? MemberRequestContext : PublicContext,
   input: ParsedInput<Name>,
 ) => Promise<OperationOutput<Name>>;
 

@@ -1,7 +1,7 @@
 import type { DatabaseContext } from '../context';
 import { assertOwner } from './access';
 import { mutateQueriedDevices } from './mutateDevices';
-import { buildDeletion } from './mutations';
+import { DELETION } from './mutations';
 
 /** Deletes every device that `userId` owns. The log entries name no actor. Safe to repeat. */
 export async function deleteOwnedDevices(context: DatabaseContext, userId: string): Promise<void> {
@@ -9,6 +9,6 @@ export async function deleteOwnedDevices(context: DatabaseContext, userId: strin
   const deviceIds = (await query.get()).docs.map(({ id }) => id);
   await mutateQueriedDevices(context, deviceIds, ({ device }) => {
     assertOwner(userId, device);
-    return buildDeletion(null);
+    return DELETION;
   });
 }

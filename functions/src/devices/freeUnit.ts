@@ -3,7 +3,7 @@ import { AppError } from '@/shared/errors';
 import type { DatabaseContext } from '../context';
 import { writeDeviceChange } from './deviceChange';
 import { readDeviceStates } from './deviceState';
-import { buildDeletion } from './mutations';
+import { DELETION } from './mutations';
 
 /**
  * Deletes the device that the unit is bound to, whoever owns it. Returns false if the unit was
@@ -18,7 +18,7 @@ export function freeUnit(context: DatabaseContext, serial: string): Promise<bool
 
     const state = (await readDeviceStates(context, transaction, [deviceId])).get(deviceId);
     if (!state) throw new Error(`Unit ${serial} is bound to the missing device ${deviceId}`);
-    writeDeviceChange(context, transaction, state, buildDeletion(null));
+    writeDeviceChange(context, transaction, state, DELETION);
     return true;
   });
 }

@@ -5,8 +5,19 @@ import { getActiveShare, getGuest } from '../shares/mutations';
 import { assertOwner } from './access';
 import type { DeviceChange, DeviceMutation } from './deviceChange';
 
+/** The document stays until the clean-up, so the text that its owner entered is cleared now. */
+export const DELETION: DeviceChange = {
+  fields: { ownerId: null, name: '', notes: '', vncAddress: null },
+  shares: [],
+  activity: [{ event: { type: 'deleted' }, actor: null }],
+};
+
 /** Swaps the roles of `actor` and the guest. The former owner keeps all rights, without expiry. */
-export function createTransferMutation(actor: NamedUser, guestId: string): DeviceMutation {
+export function createTransferMutation(
+  actor: NamedUser,
+  guestId: string,
+  requestId: string,
+): DeviceMutation {
   return (state, now) => {
     assertOwner(actor.id, state.device);
     const newOwner = getGuest(getActiveShare(state, guestId, now));
@@ -26,25 +37,15 @@ export function createTransferMutation(actor: NamedUser, guestId: string): Devic
         ownerId: newOwner.id,
         ownerName: newOwner.name,
       })),
-      activity: [{ event: { type: 'transferred' }, actor, subject: newOwner }],
+      activity: [{ event: { type: 'transferred', requestId }, actor, subject: newOwner }],
     };
   };
 }
 
-/** `actor` is null if the server deletes the device. */
-export function buildDeletion(actor: NamedUser | null): DeviceChange {
-  return {
-    // The document stays until the clean-up, so the text that its owner entered is cleared now.
-    fields: { ownerId: null, name: '', notes: '', vncAddress: null },
-    shares: [],
-    activity: [{ event: { type: 'deleted' }, actor }],
-  };
-}
-
-export function createDeleteMutation(actor: NamedUser): DeviceMutation {
+export function createDeleteMutation(actor: NamedUser, requestId: string): DeviceMutation {
   return ({ device }) => {
     assertOwner(actor.id, device);
-    return buildDeletion(actor);
+    return { ...DELETION, activity: [{ event: { type: 'deleted', requestId }, actor }] };
   };
 }
 

@@ -3,10 +3,10 @@ import type { Rights } from '../rights';
 export type ActivityEvent<Time = number> =
   | { type: 'added'; serial: string }
   | { type: 'replaced'; serial: string; previousSerial: string }
-  | { type: 'transferred' }
+  /** By `requestId` the server recognises a retry, whose caller is no longer the owner. */
+  | { type: 'transferred' | 'deleted'; requestId?: string }
   | { type: 'shared' | 'shareChanged'; rights: Rights; expiresAt: Time | null }
   | { type: 'guestRemoved' | 'guestLeft' | 'shareExpired' }
-  | { type: 'deleted' }
   | { type: 'tookOver' }
   | { type: 'watched' }
   | { type: 'operated'; durationMs: number };
