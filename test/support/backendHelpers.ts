@@ -1,12 +1,9 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { createCaller, createMemberCaller } from '../../dev/seed/createCaller';
 import { createMember } from '../../dev/seed/createMember';
 import { buildUnit } from '../../functions/src/units/unit';
-
-function createCode() {
-  return randomBytes(6).toString('hex').toUpperCase();
-}
+import { createUnitCredentials } from './writeFleet';
 
 /** Creates and reads test data through `context`. The backend and browser tests share these. */
 export function createBackendHelpers(context) {
@@ -20,7 +17,7 @@ export function createBackendHelpers(context) {
 
   /** Registers a free unit, with `fields` over its defaults. Returns its label and secret. */
   async function addUnit(fields = {}) {
-    const credentials = { serial: `PH${createCode()}`, key: createCode(), secret: randomUUID() };
+    const credentials = createUnitCredentials();
     const unit = { ...buildUnit(credentials), ...fields };
     await context.collections.units.doc(credentials.serial).create(unit);
     return credentials;
