@@ -1,0 +1,1 @@
+export const auth = { signIn: 'Sign In', identifier: 'Phone or e-mail', password: 'Password' };

@@ -1,0 +1,20 @@
+export const errors = {
+  unauthenticated: '登录已过期，请重新登录。',
+  'permission-denied': '您没有执行此操作的权限。',
+  'invalid-input': '服务器未接受此输入。',
+  'rate-limited': '尝试次数过多，请在 {{retryAfterMinutes}} 分钟后重试。',
+  internal: '出现问题，请重试。',
+  offline: '无法连接服务器，未做任何更改。',
+  'not-confirmed': '服务器没有响应，操作未确认。操作可能已生效，可以放心重试。',
+
+  'already-owned': '此面板已有所有者，请联系所有者与您共享。',
+  'wrong-key': '密钥与序列号不符，请检查面板上的标签。',
+  'unknown-serial': '{{server}} 上没有此序列号，请检查标签和服务器。',
+  'same-unit': '这是当前使用的面板，请扫描新面板的标签。',
+  'not-owner': '只有此面板的所有者才能执行此操作。',
+  'not-guest': '该账户不是此面板的访客。',
+  'account-not-found': '没有使用此手机号或邮箱的账户，对方需要先注册。',
+  'self-share': '这是您自己的账户。',
+  'expiry-in-past': '请选择将来的结束日期。',
+  'group-not-found': '此分组已不存在。',
+};

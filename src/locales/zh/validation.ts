@@ -1,0 +1,18 @@
+export const validation = {
+  required: '请填写此项。',
+  tooLong: '内容过长。',
+  tooLongWithLimit: '最多 {{maxLength}} 个字符。',
+  emailInvalid: '请输入邮箱地址，例如 name@example.com。',
+  phoneInvalid: '手机号码无效，请检查数字。',
+  phoneCountryCodeMissing: '请以国家/地区代码开头，例如 +86 或 +49。',
+  identifierInvalid: '请输入邮箱地址，或带国家/地区代码的手机号码。',
+  passwordLength: '请使用 8 至 32 个字符。',
+  passwordComposition: '请至少包含一个字母和一个数字。',
+  codeInvalid: '验证码为 6 位数字。',
+  hostInvalid: '请输入 IPv4 地址或域名，例如 hmi.example.com。',
+  ipInvalid: '请输入 IPv4 地址，例如 192.168.1.10。',
+  portInvalid: '请输入 1 至 65535 之间的端口。',
+  httpsUrlInvalid: '请输入以 https:// 开头的地址。',
+  serialInvalid: '序列号由 4 至 32 个字母和数字组成。',
+  keyInvalid: '密钥至少包含 8 个字母和数字。',
+};
