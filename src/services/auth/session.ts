@@ -1,0 +1,41 @@
+import { FirebaseError } from 'firebase/app';
+import { AuthErrorCodes, onAuthStateChanged, signOut } from 'firebase/auth';
+import { z } from 'zod';
+
+import { getConnection } from '../firebase/connection';
+import { defineSavedValue } from '../storage/savedValue';
+
+const REFUSED_TOKEN_CODES: string[] = [
+  AuthErrorCodes.TOKEN_EXPIRED,
+  AuthErrorCodes.USER_DISABLED,
+  AuthErrorCodes.INVALID_AUTH,
+  'auth/invalid-refresh-token',
+];
+
+/** Start-up reads this instead of waiting for Firebase Authentication, which takes 60 s offline. */
+export const savedUserId = defineSavedValue('session', z.string());
+
+export function signOutOfFirebase(): Promise<void> {
+  return signOut(getConnection().auth);
+}
+
+/** Calls `onEnd` when Firebase Authentication no longer has `userId` signed in. */
+export function watchSessionEnd(userId: string, onEnd: () => void): () => void {
+  return onAuthStateChanged(getConnection().auth, (user) => {
+    if (user?.uid !== userId) onEnd();
+  });
+}
+
+/** Forces a token refresh, and signs out if the account was revoked, disabled or deleted. */
+export async function verifySession(): Promise<void> {
+  const { auth } = getConnection();
+  await auth.authStateReady();
+  try {
+    await auth.currentUser?.getIdToken(true);
+  } catch (error) {
+    // Any other failure, such as a missing network, says nothing about the session.
+    if (error instanceof FirebaseError && REFUSED_TOKEN_CODES.includes(error.code)) {
+      await signOut(auth);
+    }
+  }
+}

@@ -1,0 +1,36 @@
+import { healthSchema, type FirebaseConfig } from '@/shared/health';
+
+import { formatServerAddress, type ServerAddress } from './serverConfig';
+
+export type HealthResult =
+  | { status: 'ok'; firebase: FirebaseConfig; serverTime: number | null }
+  | { status: 'no-answer' | 'not-panelhand' };
+
+function parseHealth(response: Response, body: string): HealthResult {
+  try {
+    const { firebase } = healthSchema.parse(JSON.parse(body));
+    const serverTime = Date.parse(response.headers.get('Date') ?? '');
+    return { status: 'ok', firebase, serverTime: Number.isNaN(serverTime) ? null : serverTime };
+  } catch {
+    return { status: 'not-panelhand' };
+  }
+}
+
+/** Calls `GET /health`. The request carries no credentials. */
+export async function fetchHealth(
+  address: ServerAddress,
+  timeoutMs: number,
+): Promise<HealthResult> {
+  const url = `${address.useTls ? 'https' : 'http'}://${formatServerAddress(address)}/health`;
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  try {
+    const response = await fetch(url, { signal: controller.signal, credentials: 'omit' });
+    if (response.status >= 500) return { status: 'no-answer' };
+    return parseHealth(response, await response.text());
+  } catch {
+    return { status: 'no-answer' };
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { LANGUAGES } from '@/shared/documents/user';
+
+import { defineSavedValue } from './savedValue';
+
+const preferencesSchema = z.object({
+  appearance: z.enum(['system', 'dark', 'light']),
+  language: z.enum(['system', ...LANGUAGES]),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const savedPreferences = defineSavedValue('preferences', preferencesSchema);

@@ -1,0 +1,15 @@
+import { once } from 'es-toolkit';
+import { create } from 'zustand';
+
+import { loadPreferences } from './preferenceStore';
+import { loadServer } from './serverStore';
+import { restoreSession } from './sessionStore';
+
+export const useStartupStore = create(() => ({ isRestored: false }));
+
+/** Reads only the phone's storage, so start-up never waits for a network. */
+export const restoreSavedState = once(async () => {
+  await Promise.all([loadPreferences(), loadServer()]);
+  await restoreSession();
+  useStartupStore.setState({ isRestored: true });
+});

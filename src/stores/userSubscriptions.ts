@@ -1,0 +1,10 @@
+import { subscribeToDevices } from './deviceStore';
+import { subscribeToGroups } from './groupStore';
+import { subscribeToProfile } from './profileStore';
+
+/** Each fills a store for the length of a session, and returns a function that empties it. */
+const SUBSCRIBERS = [subscribeToProfile, subscribeToDevices, subscribeToGroups];
+
+export function startUserSubscriptions(userId: string): (() => void)[] {
+  return SUBSCRIBERS.map((subscribe) => subscribe(userId));
+}
