@@ -1,0 +1,37 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
+import Animated from 'react-native-reanimated';
+
+import { PageFrame, type PageProps } from './PageFrame';
+import { usePageLayout } from './usePageLayout';
+
+// createAnimatedComponent drops the type parameter of the list's items.
+const AnimatedList = Animated.createAnimatedComponent(FlashList) as unknown as typeof FlashList;
+
+interface Props<Item> extends PageProps {
+  list: Omit<FlashListProps<Item>, 'onScroll' | 'contentContainerStyle'>;
+}
+
+/** A page that is one virtualised list. `children` are its sheets and dialogs. */
+export function ListPage<Item>({ list, children, ...props }: Props<Item>) {
+  const layout = usePageLayout({ isScrollable: true });
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  return (
+    <PageFrame layout={layout} {...props}>
+      <AnimatedList
+        ref={listRef}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        progressViewOffset={layout.headerHeight}
+        scrollEventThrottle={16}
+        onScroll={layout.onScroll}
+        contentContainerStyle={layout.contentPadding}
+        {...list}
+      />
+      {children}
+    </PageFrame>
+  );
+}
