@@ -1,0 +1,13 @@
+import 'expo';
+import '@expo/metro-runtime';
+
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { prepareZXingModule } from 'barcode-detector/ponyfill';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import zxingUrl from 'zxing-wasm/reader/zxing_reader.wasm';
+
+// expo-camera's QR decoder would otherwise load its WebAssembly from a CDN.
+prepareZXingModule({ overrides: { locateFile: () => zxingUrl } });
+
+// Skia reads CanvasKit at import, so the app is imported only after it has loaded.
+void LoadSkiaWeb({ locateFile: () => canvasKitUrl }).then(() => import('./main'));

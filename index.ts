@@ -1,0 +1,4 @@
+import { phoneAdapters } from './modules/phone';
+import { startApp } from './src/startApp';
+
+startApp(phoneAdapters);

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  getReactNativePersistence,
+  type Persistence,
+  type ReactNativeAsyncStorage,
+} from 'firebase/auth';
+
+import type { FirebaseWiring } from '@/platform/firebaseWiring';
+
+// The React Native build of firebase/auth exports this function, but the package's types omit it.
+declare module 'firebase/auth' {
+  function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}
+
+export const firebaseWiring: FirebaseWiring = {
+  authPersistence: getReactNativePersistence(AsyncStorage),
+};

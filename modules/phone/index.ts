@@ -1,0 +1,11 @@
+import type { Adapters } from '@/platform/adapters';
+
+import { firebaseWiring } from './firebaseWiring';
+import { secretStore } from './secretStore';
+import { shareFile } from './shareFile';
+
+export const phoneAdapters: Adapters = {
+  firebaseWiring,
+  secretStore,
+  shareFile,
+};
