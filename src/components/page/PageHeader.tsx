@@ -106,5 +106,5 @@ const useStyles = defineStyles((colors) => ({
     marginHorizontal: -SPACE.sm,
   },
   actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
-  toolbar: { gap: SPACE.xs, paddingBottom: SPACE.xs },
+  toolbar: { gap: SPACE.sm, paddingBottom: SPACE.sm },
 }));
