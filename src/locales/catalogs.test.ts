@@ -8,7 +8,7 @@ import { CATALOGS, matchLanguage } from './catalogs';
 /** A singular form may spell its count out, so it is not compared. */
 function listPlaceholders(catalog) {
   const messages = omitBy(flattenObject(catalog), (_message, key) => key.endsWith('_one'));
-  return mapValues(messages, (message) => new Set(message.match(/{{.+?}}/g)));
+  return mapValues(messages, (message) => new Set(String(message).match(/{{.+?}}/g)));
 }
 
 test('the Chinese catalog has the keys and placeholders of the English one', () => {
