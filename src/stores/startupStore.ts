@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 import { create } from 'zustand';
 
+import { loadLocalPanels } from './localPanelStore';
 import { loadPreferences } from './preferenceStore';
 import { loadServer } from './serverStore';
 import { restoreSession } from './sessionStore';
@@ -9,7 +10,7 @@ export const useStartupStore = create(() => ({ isRestored: false }));
 
 /** Reads only the phone's storage, so start-up never waits for a network. */
 export const restoreSavedState = once(async () => {
-  await Promise.all([loadPreferences(), loadServer()]);
+  await Promise.all([loadPreferences(), loadServer(), loadLocalPanels()]);
   await restoreSession();
   useStartupStore.setState({ isRestored: true });
 });

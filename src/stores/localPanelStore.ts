@@ -1,0 +1,62 @@
+import { sortBy } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+
+import type { LocalDevice } from '@/lan/localDevice';
+import { getNaturalSortKey } from '@/lib/textKeys';
+import { savedLocalPanels, setLocalPassword } from '@/services/lan/localPanelStorage';
+
+export { getLocalPassword, setLocalPassword } from '@/services/lan/localPanelStorage';
+
+export interface LocalPanelSettings extends Pick<LocalDevice, 'name' | 'ip' | 'port'> {
+  vncPassword: string;
+}
+
+/** The panels are sorted by name. They belong to the phone, so a sign-out keeps them. */
+export const useLocalPanelStore = create<{ panels: LocalDevice[] }>(() => ({ panels: [] }));
+
+export function useLocalPanel(panelId: string): LocalDevice | undefined {
+  return useLocalPanelStore((state) => state.panels.find((panel) => panel.id === panelId));
+}
+
+export async function loadLocalPanels(): Promise<void> {
+  useLocalPanelStore.setState({ panels: (await savedLocalPanels.load()) ?? [] });
+}
+
+function changePanels(change: (panels: LocalDevice[]) => LocalDevice[]): Promise<void> {
+  const changedPanels = change(useLocalPanelStore.getState().panels);
+  const panels = sortBy(changedPanels, [(panel) => getNaturalSortKey(panel.name)]);
+  useLocalPanelStore.setState({ panels });
+  return savedLocalPanels.save(panels);
+}
+
+function changePanel(panelId: string, changes: Partial<LocalDevice>): Promise<void> {
+  return changePanels((panels) =>
+    panels.map((panel) => (panel.id === panelId ? { ...panel, ...changes } : panel)),
+  );
+}
+
+/** Resolves to the id of the new panel. */
+export async function addLocalPanel({ vncPassword, ...fields }: LocalPanelSettings) {
+  const id = randomUUID();
+  await setLocalPassword(id, vncPassword);
+  await changePanels((panels) => [...panels, { ...fields, id, lastSeen: null }]);
+  return id;
+}
+
+export async function updateLocalPanel(
+  panelId: string,
+  { vncPassword, ...fields }: LocalPanelSettings,
+): Promise<void> {
+  await setLocalPassword(panelId, vncPassword);
+  await changePanel(panelId, fields);
+}
+
+export async function removeLocalPanel(panelId: string): Promise<void> {
+  await setLocalPassword(panelId, '');
+  await changePanels((panels) => panels.filter((panel) => panel.id !== panelId));
+}
+
+export function markLocalPanelSeen(panelId: string): Promise<void> {
+  return changePanel(panelId, { lastSeen: Date.now() });
+}
