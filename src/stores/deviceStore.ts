@@ -1,25 +1,39 @@
+import { buildDeviceIndex, updateDeviceIndex, type DeviceIndex } from '@/fleet/deviceIndex';
 import { buildFleet, type FleetDevice } from '@/fleet/fleetDevice';
+import { queryDevices, type DeviceQuery } from '@/fleet/queryDevices';
 import { watchDevices } from '@/services/devices/watchDevices';
 
 import { createUserStore } from './createUserStore';
+
+const EMPTY_INDEX = buildDeviceIndex([]);
 
 interface DeviceState {
   /** False until the saved copy or the server's first result arrives. */
   isLoaded: boolean;
   devices: FleetDevice[];
   devicesById: ReadonlyMap<string, FleetDevice>;
+  index: DeviceIndex;
 }
 
 export const [useDeviceStore, subscribeToDevices] = createUserStore<DeviceState>(
-  { isLoaded: false, devices: [], devicesById: new Map() },
-  (userId, setState) =>
-    watchDevices(userId, (documents) => {
+  { isLoaded: false, devices: [], devicesById: new Map(), index: EMPTY_INDEX },
+  (userId, setState) => {
+    let index = EMPTY_INDEX;
+    return watchDevices(userId, (documents) => {
       const devices = buildFleet(documents);
       const devicesById = new Map(devices.map((device) => [device.id, device]));
-      setState({ isLoaded: true, devices, devicesById });
-    }),
+      index = updateDeviceIndex(index, devices);
+      setState({ isLoaded: true, devices, devicesById, index });
+    });
+  },
 );
 
 export function useDevice(deviceId: string): FleetDevice | undefined {
   return useDeviceStore((state) => state.devicesById.get(deviceId));
+}
+
+/** Returns the user's devices that match `query`, sorted by name unless it says otherwise. */
+export function useDeviceQuery(query: DeviceQuery): FleetDevice[] {
+  const index = useDeviceStore((state) => state.index);
+  return queryDevices(index, query);
 }
