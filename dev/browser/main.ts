@@ -4,6 +4,7 @@ import { startApp } from '@/startApp';
 
 import { LOOPBACK_HOST } from '../config';
 import { connectEmulators } from '../connectEmulators';
+import { DatePicker } from './DatePicker';
 import { downloadFile } from './downloadFile';
 import { secretStore } from './secretStore';
 
@@ -14,4 +15,5 @@ startApp({
   },
   secretStore,
   shareFile: downloadFile,
+  DatePicker,
 });

@@ -1,5 +1,6 @@
 import type { Adapters } from '@/platform/adapters';
 
+import { DatePicker } from './DatePicker';
 import { firebaseWiring } from './firebaseWiring';
 import { secretStore } from './secretStore';
 import { shareFile } from './shareFile';
@@ -8,4 +9,5 @@ export const phoneAdapters: Adapters = {
   firebaseWiring,
   secretStore,
   shareFile,
+  DatePicker,
 };

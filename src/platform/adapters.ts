@@ -1,3 +1,4 @@
+import type { DatePicker } from './datePicker';
 import type { ShareFile } from './fileSharer';
 import type { FirebaseWiring } from './firebaseWiring';
 import type { PushChannel } from './pushChannel';
@@ -8,5 +9,6 @@ export interface Adapters {
   firebaseWiring: FirebaseWiring;
   secretStore: SecretStore;
   shareFile: ShareFile;
+  DatePicker: DatePicker;
   pushChannel?: PushChannel;
 }

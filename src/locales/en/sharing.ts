@@ -1,1 +1,73 @@
-export const sharing = {};
+export const sharing = {
+  title: 'Share',
+  identifier: 'Phone or e-mail',
+  identifierHint: 'The guest needs a Panelhand account on this server.',
+  shared: 'Shared with {{identifier}}',
+  rights: {
+    title: 'Rights',
+    canView: 'View',
+    canOperate: 'Operate',
+    canReceiveAlarms: 'Receive alarms',
+    granted: 'Allowed',
+    denied: 'Not allowed',
+  },
+  rightHints: {
+    canView: 'Watch the live screen',
+    canOperate: 'Touch the screen, which can move the machine',
+    canReceiveAlarms: 'Get its alarms in Messages',
+  },
+  expiry: {
+    title: 'Access ends',
+    never: 'No end',
+    hour: '1 hour',
+    day: '1 day',
+    week: '1 week',
+    date: 'Date',
+    lastDay: 'Last day',
+    neverHint: 'The guest keeps access until you remove it.',
+    endHint: 'Access ends by itself on {{time}}.',
+    timeLeft: '{{duration}} left',
+    ended: 'Ended',
+    change: 'End of access for {{guest}}',
+  },
+  guests: {
+    title: 'Guest List',
+    count_one: '1 guest',
+    count_other: '{{count}} guests',
+    empty: 'No guests',
+    emptyMessage: 'Share this panel to let a colleague watch it, operate it or get its alarms.',
+    remove: 'Remove {{guest}}',
+    removeTitle: 'Remove {{guest}}?',
+    removeMessage:
+      '{{guest}} loses access to {{name}} at once, and a live view that they have open ends.',
+    removed: '{{guest}} was removed',
+  },
+  transfer: {
+    title: 'Transfer',
+    intro: 'Choose the guest who becomes the owner. You swap roles: you stay on as a guest.',
+    newOwner: 'New owner',
+    empty: 'Share it first',
+    emptyMessage: 'Ownership can go only to a guest of this panel.',
+    firstTitle: 'Transfer to {{guest}}?',
+    firstMessage:
+      '{{guest}} becomes the owner of {{name}}. You become a guest with all rights. Other guests keep theirs.',
+    secondTitle: 'You cannot undo this',
+    secondMessage:
+      'Only {{guest}} will be able to share, replace or delete {{name}}, and they can remove your access.',
+    acknowledge: 'I give up ownership',
+    confirm: 'Transfer ownership',
+    done: '{{guest}} now owns {{name}}',
+  },
+  release: {
+    title: 'Release all guests?',
+    message_one: 'The guest loses access to {{name}} at once. You stay the owner.',
+    message_other: 'All {{count}} guests lose access to {{name}} at once. You stay the owner.',
+    done: '{{name}} is no longer shared',
+  },
+  leave: {
+    title: 'Leave {{name}}?',
+    message:
+      'It leaves your devices and groups, and you get no more alarms from it. Only {{owner}} can share it with you again.',
+    done: 'You left {{name}}',
+  },
+};

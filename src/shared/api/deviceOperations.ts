@@ -29,7 +29,7 @@ export const shareExpirySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('at'), time: z.int().positive().max(MAX_SHARE_TIME) }),
 ]);
 
-const shareRequestSchema = z.object({
+export const shareRequestSchema = z.object({
   identifier: identifierSchema,
   rights: rightsSchema,
   expiry: shareExpirySchema.default({ type: 'never' }),
