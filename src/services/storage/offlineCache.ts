@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit';
+import { identity, throttle } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { getConnection } from '../firebase/connection';
@@ -13,6 +13,8 @@ interface CachedSource<Value> {
   schema: z.ZodType<Value>;
   /** Subscribes to the value on the server. */
   watch(onValue: (value: Value) => void): () => void;
+  /** Reduces a value that can grow without bound. Android cannot read a saved row above 2 MB. */
+  limitSavedCopy?(value: Value): Value;
 }
 
 function getKeyPrefix(userId: string): string {
@@ -21,12 +23,14 @@ function getKeyPrefix(userId: string): string {
 
 /** Emits the saved copy of a value until the server's arrives, and saves each value from the server. */
 export function watchWithOfflineCache<Value>(
-  { userId, name, schema, watch }: CachedSource<Value>,
+  { userId, name, schema, watch, limitSavedCopy = identity }: CachedSource<Value>,
   onValue: (value: Value) => void,
 ): () => void {
   const savedValue = defineSavedValue(getKeyPrefix(userId) + name, schema);
   const saveValue = throttle((value: Value) => {
-    savedValue.save(value).catch((error: unknown) => console.warn(`Cannot cache ${name}`, error));
+    savedValue
+      .save(limitSavedCopy(value))
+      .catch((error: unknown) => console.warn(`Cannot cache ${name}`, error));
   }, SAVE_INTERVAL_MS);
 
   let isSavedCopyObsolete = false;
