@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { savedUserId, signOutOfFirebase, watchSessionEnd } from '@/services/auth/session';
 import { clearOfflineCache } from '@/services/storage/offlineCache';
+import { AppError } from '@/shared/errors';
 
 import { startUserSubscriptions } from './userSubscriptions';
 
@@ -13,6 +14,13 @@ interface SessionState {
 }
 
 export const useSessionStore = create<SessionState>(() => ({ userId: null, hasExpired: false }));
+
+/** Returns the id of the signed-in user, for an action on a member's screen. */
+export function getUserId(): string {
+  const { userId } = useSessionStore.getState();
+  if (userId === null) throw new AppError('unauthenticated');
+  return userId;
+}
 
 let subscriptions: (() => void)[] = [];
 
