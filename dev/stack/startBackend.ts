@@ -1,0 +1,29 @@
+import { pick } from 'es-toolkit';
+
+import { FUNCTIONS_URL, PORTS } from '../config';
+import { listen } from '../listen';
+import { createGatewayProxy } from './createGatewayProxy';
+import { onShutdown } from './lifecycle';
+import { assertPortsFree, assertToolsInstalled } from './prerequisites';
+import { startEmulators } from './startEmulators';
+
+export const BACKEND_PORTS = pick(PORTS, ['gateway', 'auth', 'firestore', 'functions']);
+
+/** A function's first request starts its process, which can outlast the app's timeouts. */
+async function warmUpFunctions(): Promise<void> {
+  const urls = [`${FUNCTIONS_URL}/api`, `${FUNCTIONS_URL}/gateway/health`];
+  await Promise.all(urls.map((url) => fetch(url, { method: 'OPTIONS' })));
+}
+
+export async function assertBackendCanStart(): Promise<void> {
+  await assertPortsFree(BACKEND_PORTS);
+  await assertToolsInstalled();
+}
+
+/** Starts the emulators and the gateway proxy, with an empty database. */
+export async function startBackend(): Promise<void> {
+  await startEmulators();
+  await warmUpFunctions();
+  const gateway = await listen(createGatewayProxy(), PORTS.gateway);
+  onShutdown(gateway.close);
+}

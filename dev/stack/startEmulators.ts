@@ -1,0 +1,44 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import * as esbuild from 'esbuild';
+
+import { DEV_FIREBASE_CONFIG } from '../config';
+import { onShutdown } from './lifecycle';
+import { startProcess } from './startProcess';
+
+/** The emulators write their debug logs to the working directory. */
+const LOG_DIRECTORY = '.cache/emulators';
+
+/** The Functions emulator reloads the bundle whenever it changes. */
+async function watchFunctions(): Promise<void> {
+  const bundler = await esbuild.context({
+    entryPoints: ['dev/functions/index.ts'],
+    outdir: 'dev/functions/dist',
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    format: 'esm',
+  });
+  onShutdown(esbuild.stop);
+  await bundler.rebuild();
+  await bundler.watch();
+}
+
+export async function startEmulators(): Promise<void> {
+  await watchFunctions();
+  await mkdir(LOG_DIRECTORY, { recursive: true });
+  const args = [
+    'emulators:start',
+    '--only=auth,firestore,functions',
+    `--config=${path.resolve('firebase.dev.json')}`,
+    `--project=${DEV_FIREBASE_CONFIG.projectId}`,
+  ];
+  await startProcess('firebase', args, {
+    cwd: LOG_DIRECTORY,
+    // The default of 10 s is too short on a busy machine.
+    env: { FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    readyPattern: /All emulators ready/,
+    routinePattern: /^(?![>⚠⬢])|Callable request verification passed/,
+  });
+}
