@@ -1,0 +1,87 @@
+/* eslint-disable no-empty-pattern -- Playwright requires a destructuring pattern in each fixture. */
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { expect, test as base } from '@playwright/test';
+
+import { PORTS } from '../../../dev/config';
+import { listen } from '../../../dev/listen';
+import { createBackend } from './backend';
+import { getLaunchOptions } from './chromium';
+import { createFakeCamera } from './fakeCamera';
+import { openPhone } from './openPhone';
+import { createAppServer } from './pageProxy';
+import { startTestLan } from './testLan';
+
+const WORKER_SCOPE = { scope: 'worker' };
+
+export { expect };
+
+export const test = base.extend({
+  videoFile: [
+    async ({}, provide) => {
+      const directory = mkdtempSync(path.join(tmpdir(), 'panelhand-camera-'));
+      await provide(path.join(directory, 'camera.y4m'));
+      rmSync(directory, { recursive: true });
+    },
+    WORKER_SCOPE,
+  ],
+
+  launchOptions: [
+    ({ videoFile }, provide) =>
+      provide(
+        getLaunchOptions([
+          '--use-fake-device-for-media-stream',
+          `--use-file-for-fake-video-capture=${videoFile}`,
+        ]),
+      ),
+    WORKER_SCOPE,
+  ],
+
+  appPort: [
+    async ({}, provide) => {
+      const server = await listen(createAppServer());
+      await provide(server.port);
+      server.close();
+    },
+    WORKER_SCOPE,
+  ],
+
+  backend: [({}, provide) => provide(createBackend()), WORKER_SCOPE],
+
+  camera: [
+    async ({ videoFile }, provide) => {
+      const camera = createFakeCamera(videoFile);
+      camera.showNothing();
+      await provide(camera);
+    },
+    { auto: true },
+  ],
+
+  lan: async ({}, provide) => {
+    const lan = await startTestLan();
+    await provide(lan);
+    lan.close();
+  },
+
+  startPanel: ({ lan }, provide) => provide(lan.startPanel),
+
+  /** Opens the app on a new phone, signed in as `member` if one is given. */
+  openApp: async ({ browser, appPort, lan }, provide) => {
+    const routes = { [PORTS.app]: appPort, [PORTS.bridge]: lan.bridgePort };
+    const phones = [];
+    const pageErrors = [];
+
+    await provide(async (member, { path: appPath = '/', storage, ...contextOptions } = {}) => {
+      const phone = await openPhone({ browser, routes, member, storage, contextOptions });
+      phones.push(phone);
+      phone.page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
+      await phone.page.goto(appPath);
+      return phone.page;
+    });
+
+    await Promise.all(phones.map((phone) => phone.close()));
+    expect(pageErrors, 'uncaught page errors').toEqual([]);
+  },
+});

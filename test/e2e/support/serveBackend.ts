@@ -1,0 +1,11 @@
+/** Runs the backend of the browser tests until it is interrupted. */
+import { runUntilShutdown } from '../../../dev/stack/lifecycle';
+import { assertBackendCanStart, startBackend } from '../../../dev/stack/startBackend';
+import { startScheduler } from '../../../dev/stack/startScheduler';
+
+runUntilShutdown(async () => {
+  await assertBackendCanStart();
+  await startBackend();
+  startScheduler();
+  console.log('The backend is ready. Test runs reuse it until you press Ctrl-C.');
+});
