@@ -10,6 +10,13 @@ export const errors = {
   'not-confirmed':
     'The server did not answer, so this is not confirmed. It may have gone through; trying again is safe.',
 
+  'unit-replaced': 'This panel was replaced with another unit. Open it again.',
+  'vnc-not-reported':
+    'This panel has not reported a VNC address. Check that it is online and that VNC is switched on.',
+  'no-view-password':
+    'This panel has no view-only password, so it cannot be watched without the operate right. Ask its owner.',
+  'control-already-requested': 'Someone else has already asked for control. Try again shortly.',
+
   'already-owned': 'This panel is already owned. Ask its owner to share it with you.',
   'wrong-key': 'This is the wrong key for this serial. Check the label on the panel.',
   'unknown-serial': 'This is an unknown serial on {{server}}. Check the label and the server.',

@@ -7,6 +7,11 @@ export const errors = {
   offline: '无法连接服务器，未做任何更改。',
   'not-confirmed': '服务器没有响应，操作未确认。操作可能已生效，可以放心重试。',
 
+  'unit-replaced': '此面板已被替换，请重新打开。',
+  'vnc-not-reported': '此面板尚未上报 VNC 地址。请确认面板在线且已开启 VNC。',
+  'no-view-password': '此面板没有仅查看密码，没有操作权限就无法查看。请联系所有者。',
+  'control-already-requested': '已有其他人请求控制，请稍后重试。',
+
   'already-owned': '此面板已有所有者，请联系所有者与您共享。',
   'wrong-key': '密钥与序列号不符，请检查面板上的标签。',
   'unknown-serial': '{{server}} 上没有此序列号，请检查标签和服务器。',

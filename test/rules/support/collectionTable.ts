@@ -12,6 +12,7 @@ const PRIVATE_COLLECTIONS = [
   'rateLimits',
   'requests',
   'groupMemberIndexes',
+  'unitControls',
 ];
 
 /**
