@@ -9,6 +9,8 @@ const POLL_INTERVAL_MS = 4000;
 const POLL_TIMEOUT_MS = 5000;
 
 let isReachable = true;
+/** True after an outage or a time in the background, either of which can silently end the stream. */
+let needsReconnect = false;
 
 /** Throws `offline` if the last health check failed. */
 export function assertReachable(): void {
@@ -25,9 +27,10 @@ export function watchReachability(onResult: (isReachable: boolean) => void): () 
     if (isStopped) return;
     timer = setTimeout(pollHealth, POLL_INTERVAL_MS);
 
-    const hasRecovered = health.status === 'ok' && !isReachable;
+    const hasRecovered = health.status === 'ok' && needsReconnect;
     if (health.status === 'ok' && health.serverTime !== null) synchronizeClock(health.serverTime);
     isReachable = health.status === 'ok';
+    needsReconnect = !isReachable;
     onResult(isReachable);
     if (hasRecovered) await reconnectFirestore();
   }
@@ -36,6 +39,7 @@ export function watchReachability(onResult: (isReachable: boolean) => void): () 
   return () => {
     isStopped = true;
     isReachable = true;
+    needsReconnect = true;
     clearTimeout(timer);
   };
 }
