@@ -37,3 +37,20 @@ export function useDeviceQuery(query: DeviceQuery): FleetDevice[] {
   const index = useDeviceStore((state) => state.index);
   return queryDevices(index, query);
 }
+
+/**
+ * Settles like `request`, but resolves as soon as the listener delivers a device (or its absence)
+ * that satisfies `isApplied`. The listener is usually first, and also confirms a lost response.
+ */
+export function waitForDeviceChange(
+  request: Promise<void>,
+  deviceId: string,
+  isApplied: (device: FleetDevice | undefined) => boolean,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = useDeviceStore.subscribe(({ isLoaded, devicesById }) => {
+      if (isLoaded && isApplied(devicesById.get(deviceId))) resolve();
+    });
+    void request.then(resolve, reject).finally(unsubscribe);
+  });
+}

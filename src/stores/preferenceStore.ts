@@ -8,6 +8,7 @@ import type { Language } from '@/shared/documents/user';
 export const usePreferenceStore = create<Preferences>(() => ({
   appearance: 'system',
   language: 'system',
+  deviceSortOrder: 'name',
 }));
 
 export async function loadPreferences(): Promise<void> {

@@ -1,9 +1,10 @@
 import { subscribeToDevices } from './deviceStore';
 import { subscribeToGroups } from './groupStore';
+import { subscribeToGuests } from './guestStore';
 import { subscribeToProfile } from './profileStore';
 
 /** Each fills a store for the length of a session, and returns a function that empties it. */
-const SUBSCRIBERS = [subscribeToProfile, subscribeToDevices, subscribeToGroups];
+const SUBSCRIBERS = [subscribeToProfile, subscribeToDevices, subscribeToGroups, subscribeToGuests];
 
 export function startUserSubscriptions(userId: string): (() => void)[] {
   return SUBSCRIBERS.map((subscribe) => subscribe(userId));

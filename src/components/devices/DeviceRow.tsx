@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FleetDevice } from '@/fleet/fleetDevice';
 
-import { Badge } from '../Badge';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { StatusDot } from '../StatusDot';
 import { ThemedText } from '../ThemedText';
+import { RoleBadge } from './RoleBadge';
 
 interface Props {
   device: FleetDevice;
@@ -48,12 +48,7 @@ export const DeviceRow = memo(function DeviceRow({
           </ThemedText>
         </View>
       }
-      trailing={
-        <Badge
-          label={t(`common.${device.role}`)}
-          tone={device.role === 'owner' ? 'accentText' : 'muted'}
-        />
-      }
+      trailing={<RoleBadge role={device.role} />}
     />
   );
 });

@@ -34,6 +34,8 @@ export const sharing = {
     title: 'Guest List',
     count_one: '1 guest',
     count_other: '{{count}} guests',
+    add: 'Add a guest',
+    since: 'Guest since {{date}}',
     empty: 'No guests',
     emptyMessage: 'Share this panel to let a colleague watch it, operate it or get its alarms.',
     remove: 'Remove {{guest}}',
@@ -46,8 +48,7 @@ export const sharing = {
     title: 'Transfer',
     intro: 'Choose the guest who becomes the owner. You swap roles: you stay on as a guest.',
     newOwner: 'New owner',
-    empty: 'Share it first',
-    emptyMessage: 'Ownership can go only to a guest of this panel.',
+    emptyMessage: 'Ownership can go only to a guest of this panel. Share it first.',
     firstTitle: 'Transfer to {{guest}}?',
     firstMessage:
       '{{guest}} becomes the owner of {{name}}. You become a guest with all rights. Other guests keep theirs.',

@@ -34,6 +34,8 @@ export const sharing = {
     title: '访客列表',
     count_one: '1 位访客',
     count_other: '{{count}} 位访客',
+    add: '添加访客',
+    since: '{{date}} 成为访客',
     empty: '暂无访客',
     emptyMessage: '共享此面板后，同事即可查看、操作或接收报警。',
     remove: '移除 {{guest}}',
@@ -45,8 +47,7 @@ export const sharing = {
     title: '转让',
     intro: '请选择成为所有者的访客。双方将互换角色，您会成为访客。',
     newOwner: '新所有者',
-    empty: '请先共享',
-    emptyMessage: '所有权只能转让给此面板的访客。',
+    emptyMessage: '所有权只能转让给此面板的访客，请先共享。',
     firstTitle: '转让给 {{guest}}？',
     firstMessage:
       '{{guest}} 将成为“{{name}}”的所有者，您将成为拥有全部权限的访客。其他访客的权限不变。',

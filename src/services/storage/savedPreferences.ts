@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { SORT_ORDERS } from '@/fleet/queryDevices';
 import { LANGUAGES } from '@/shared/documents/user';
 
 import { defineSavedValue } from './savedValue';
@@ -7,6 +8,7 @@ import { defineSavedValue } from './savedValue';
 const preferencesSchema = z.object({
   appearance: z.enum(['system', 'dark', 'light']),
   language: z.enum(['system', ...LANGUAGES]),
+  deviceSortOrder: z.enum(SORT_ORDERS).default('name'),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
