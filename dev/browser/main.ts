@@ -2,10 +2,14 @@ import { browserLocalPersistence } from 'firebase/auth';
 
 import { startApp } from '@/startApp';
 
+import { createRfbClient } from '../../modules/rfb';
 import { LOOPBACK_HOST } from '../config';
 import { connectEmulators } from '../connectEmulators';
 import { DatePicker } from './DatePicker';
 import { downloadFile } from './downloadFile';
+import { networkState } from './networkState';
+import { openTcp } from './openTcp';
+import { OutlineMapSurface } from './OutlineMapSurface';
 import { secretStore } from './secretStore';
 
 startApp({
@@ -13,7 +17,11 @@ startApp({
     authPersistence: browserLocalPersistence,
     configureServices: (services) => connectEmulators(services, LOOPBACK_HOST),
   },
+  openTcp,
+  createVncClient: () => createRfbClient(openTcp),
+  networkState,
   secretStore,
   shareFile: downloadFile,
   DatePicker,
+  MapSurface: OutlineMapSurface,
 });
