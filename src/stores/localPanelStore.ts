@@ -36,12 +36,10 @@ function changePanel(panelId: string, changes: Partial<LocalDevice>): Promise<vo
   );
 }
 
-/** Resolves to the id of the new panel. */
-export async function addLocalPanel({ vncPassword, ...fields }: LocalPanelSettings) {
+export async function addLocalPanel({ vncPassword, ...fields }: LocalPanelSettings): Promise<void> {
   const id = randomUUID();
   await setLocalPassword(id, vncPassword);
   await changePanels((panels) => [...panels, { ...fields, id, lastSeen: null }]);
-  return id;
 }
 
 export async function updateLocalPanel(

@@ -1,1 +1,48 @@
-export const local = {};
+export const local = {
+  title: '本地监控',
+  addByIp: '通过 IP 地址添加',
+  addTitle: '添加本地面板',
+  edit: '编辑面板',
+  monitorInGrid: '多画面监控',
+  name: '名称',
+  ip: 'IP 地址',
+  port: '端口',
+  password: 'VNC 密码',
+  passwordHint: '面板没有密码时请留空。密码仅保存在本机的安全存储中。',
+  lastSeen: '上次连通',
+  lastSeenAt: '上次连通：{{time}}',
+  never: '从未',
+  removed: '此面板已移除',
+  empty: {
+    title: '暂无本地面板',
+    message: '无论是否连接互联网，都可以查看和操作此 Wi-Fi 中的面板。',
+    action: '输入地址',
+  },
+  wifiPrompt: {
+    title: '请连接 Wi-Fi',
+    message: '本地监控需要手机与面板连接同一个 Wi-Fi。',
+    action: '重新检查',
+  },
+  duplicate: {
+    title: '重复保存此地址？',
+    message: '“{{name}}”使用相同的地址。仅当它位于其他现场时才需要再次添加。',
+    confirm: '仍然添加',
+  },
+  remove: {
+    action: '从本机移除',
+    title: '移除“{{name}}”？',
+    message: '将从本机删除其地址和密码，面板会继续运行。',
+  },
+  scan: {
+    title: '扫描局域网',
+    caption: '已连接 Wi-Fi，本机地址 {{ip}}',
+    progress: '已检查 {{checkedCount}}/{{totalCount}} 个地址',
+    again: '重新扫描',
+    newPanel: '新面板',
+    answeredAt: '{{time}} 曾响应',
+    empty: {
+      title: '此网络中未找到面板。',
+      message: '请确认面板的 VNC 服务已开启，并已在手机设置中授予 Panelhand“本地网络”权限。',
+    },
+  },
+};

@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { ScrollPage } from '@/components/page/ScrollPage';
-
-export default function LocalRoute() {
-  const { t } = useTranslation();
-  return <ScrollPage title={t('common.tabs.local')} isRoot />;
-}
+export { LocalScreen as default } from '@/components/local/LocalScreen';

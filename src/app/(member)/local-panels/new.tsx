@@ -1,0 +1,1 @@
+export { NewLocalPanelScreen as default } from '@/components/local/NewLocalPanelScreen';

@@ -1,0 +1,1 @@
+export { LanScanScreen as default } from '@/components/local/LanScanScreen';
