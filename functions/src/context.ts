@@ -20,8 +20,6 @@ export interface Context extends DatabaseContext, BackendAdapters {
 /** The context of a member-only operation. `userId` is the authenticated caller. */
 export interface MemberContext extends Context {
   userId: string;
-  /** When the caller last entered a credential, in milliseconds since the Unix epoch. */
-  authenticatedAt: number;
 }
 
 export function createDatabaseContext(app: App, clock = systemClock): DatabaseContext {

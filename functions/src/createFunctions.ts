@@ -1,9 +1,11 @@
 import { once } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 
+import { propagateUsername } from './accounts/propagateUsername';
 import type { BackendAdapters } from './adapters';
 import { API_TIMEOUT_SECONDS } from './api/deduplicate';
 import { handleCall } from './api/handleCall';
@@ -26,6 +28,13 @@ export function createFunctions(createAdapters: () => BackendAdapters, options: 
     gateway: onRequest(options, (request, response) => {
       getGateway()(request, response);
     }),
+    profileUpdated: onDocumentUpdated(
+      { ...options, document: 'users/{userId}', retry: true },
+      async ({ data, params }) => {
+        const isRenamed = data?.before.get('username') !== data?.after.get('username');
+        if (isRenamed) await propagateUsername(getContext(), params.userId);
+      },
+    ),
     minuteJob: onSchedule({ ...options, schedule: '* * * * *', timeoutSeconds: 120 }, () =>
       runMinuteJob(getContext()),
     ),

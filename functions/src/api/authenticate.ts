@@ -1,19 +1,11 @@
-import { FirebaseAuthError, type DecodedIdToken, type UserRecord } from 'firebase-admin/auth';
+import type { DecodedIdToken, UserRecord } from 'firebase-admin/auth';
 
 import { AppError } from '@/shared/errors';
 
+import { findAuthUser } from '../accounts/authUsers';
 import type { Context, MemberContext } from '../context';
 
 export type CallerToken = Pick<DecodedIdToken, 'uid' | 'auth_time'> & { member?: unknown };
-
-async function findAuthUser({ auth }: Context, userId: string): Promise<UserRecord | null> {
-  try {
-    return await auth.getUser(userId);
-  } catch (error) {
-    if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') return null;
-    throw error;
-  }
-}
 
 function isTokenRevoked(user: UserRecord, authenticatedAt: number): boolean {
   return authenticatedAt < new Date(user.tokensValidAfterTime ?? 0).getTime();
@@ -34,5 +26,5 @@ export async function authenticateMember(
   if (!user || user.disabled || isTokenRevoked(user, authenticatedAt)) {
     throw new AppError('unauthenticated');
   }
-  return { ...context, userId: token.uid, authenticatedAt };
+  return { ...context, userId: token.uid };
 }

@@ -1,23 +1,13 @@
-import type { DocumentData, Query } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
 import { getTimestamp, type DatabaseContext } from '../context';
 import { paginateQuery } from '../database/paginateQuery';
+import { deleteMatching } from '../database/writeMatching';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const ALARM_RETENTION_MS = 30 * DAY_MS;
 const ACTIVITY_RETENTION_MS = 365 * DAY_MS;
 const DEVICE_CONCURRENCY = 10;
-
-async function deleteMatching<Document extends DocumentData>(
-  query: Query<Document, Document>,
-): Promise<void> {
-  for await (const page of paginateQuery(query)) {
-    const batch = query.firestore.batch();
-    for (const { ref } of page) batch.delete(ref);
-    await batch.commit();
-  }
-}
 
 /** Deletes the device last, so that the next run finishes an interrupted one. */
 async function purgeDevice({ collections }: DatabaseContext, deviceId: string): Promise<void> {

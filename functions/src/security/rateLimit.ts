@@ -55,3 +55,12 @@ export async function refundAttempt(
 ): Promise<void> {
   await getCounterRef(context, limit, subject).update({ attemptCount: FieldValue.increment(-1) });
 }
+
+/** Forgets the attempts of `subject`, so that its next attempt starts a new window. */
+export async function resetAttempts(
+  context: DatabaseContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await getCounterRef(context, limit, subject).delete();
+}

@@ -17,6 +17,23 @@ export const errors = {
     'This panel has no view-only password, so it cannot be watched without the operate right. Ask its owner.',
   'control-already-requested': 'Someone else has already asked for control. Try again shortly.',
 
+  'mail-not-offered': 'This server does not offer codes by e-mail. Use a mobile number.',
+  'sms-not-offered': 'This server does not offer codes by SMS. Use an e-mail address.',
+  'code-not-sent': 'The code could not be sent. Check what you entered and try again.',
+  'code-cooldown': 'A code was just sent. You can request another in {{retryAfterSeconds}} s.',
+  'code-wrong': 'This code is wrong. Use the one from the latest message.',
+  'code-expired': 'This code has expired. Request a new one.',
+  'code-exhausted': 'A wrong code was entered too often. Request a new one.',
+  'code-used':
+    'This code has already been used. If your last try was not confirmed, it probably went through. Otherwise request a new code.',
+  'identifier-taken': 'This phone number or e-mail already has an account.',
+  'identifier-unchanged': 'Your account already uses this phone number or e-mail.',
+  'not-registered': 'This phone number or e-mail has no account on {{server}}. Register first.',
+  'registration-incomplete': 'This registration was not finished. Register again.',
+  'wrong-credentials': 'The phone number, e-mail or password is wrong.',
+  'wrong-password': 'Your current password is wrong.',
+  'account-disabled': 'This account is disabled. Contact the operator of this server.',
+
   'already-owned': 'This panel is already owned. Ask its owner to share it with you.',
   'wrong-key': 'This is the wrong key for this serial. Check the label on the panel.',
   'unknown-serial': 'This is an unknown serial on {{server}}. Check the label and the server.',

@@ -9,6 +9,7 @@ const TIME = new Date('2026-01-01T00:00:00Z');
 const PRIVATE_COLLECTIONS = [
   'units',
   'identifiers',
+  'codes',
   'rateLimits',
   'requests',
   'groupMemberIndexes',
