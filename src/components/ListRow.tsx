@@ -13,6 +13,8 @@ export interface ListRowProps extends Pick<
   'onPress' | 'onLongPress' | 'disabled' | 'aria-label' | 'aria-expanded'
 > {
   title: string;
+  /** For a title that is a sentence, not a name. */
+  wrapsTitle?: boolean;
   subtitle?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -24,6 +26,7 @@ export interface ListRowProps extends Pick<
 
 export function ListRow({
   title,
+  wrapsTitle,
   subtitle,
   leading,
   trailing,
@@ -37,7 +40,7 @@ export function ListRow({
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       {leading}
       <View style={styles.texts}>
-        <ThemedText variant="rowTitle" numberOfLines={1}>
+        <ThemedText variant="rowTitle" numberOfLines={wrapsTitle ? undefined : 1}>
           {title}
         </ThemedText>
         {typeof subtitle === 'string' ? (

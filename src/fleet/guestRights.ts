@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type { Rights } from '@/shared/rights';
 
 export const RIGHT_NAMES = ['canView', 'canOperate', 'canReceiveAlarms'] as const;
@@ -8,4 +10,11 @@ export function setRight(rights: Rights, name: keyof Rights, isGranted: boolean)
   if (name === 'canOperate' && isGranted) changedRights.canView = true;
   if (name === 'canView' && !isGranted) changedRights.canOperate = false;
   return changedRights;
+}
+
+export function describeRights(rights: Rights, t: TFunction): string {
+  const labels = RIGHT_NAMES.filter((name) => rights[name]).map((name) =>
+    t(`sharing.rights.${name}`),
+  );
+  return labels.length > 0 ? labels.join(', ') : t('sharing.rights.none');
 }

@@ -10,6 +10,8 @@ import type { Language } from '@/shared/documents/user';
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, zh: zhCN };
 
+export type TimeFormatter = ReturnType<typeof createTimeFormatter>;
+
 /** Every time is in milliseconds since the Unix epoch, and is shown in the phone's time zone. */
 export function createTimeFormatter(language: Language) {
   const locale = DATE_LOCALES[language];

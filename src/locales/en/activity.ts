@@ -1,1 +1,47 @@
-export const activity = {};
+export const activity = {
+  title: 'Activity',
+  summary: 'Who watched, operated or changed {{name}} in the last year.',
+  export: 'Export as CSV',
+  exportFailed: 'The log could not be exported. Check the connection and try again.',
+  deletedAccount: 'Deleted account',
+  empty: {
+    title: 'No activity yet',
+    message: 'Watching, operating and every change of owner, guests or hardware appear here.',
+  },
+  events: {
+    added: { label: 'Panel added', sentence: '{{actor}} added the panel' },
+    replaced: { label: 'Unit replaced', sentence: '{{actor}} replaced the unit' },
+    transferred: {
+      label: 'Transferred',
+      sentence: '{{actor}} transferred the panel to {{subject}}',
+    },
+    shared: { label: 'Shared', sentence: '{{actor}} shared the panel with {{subject}}' },
+    shareChanged: {
+      label: 'Share changed',
+      sentence: '{{actor}} changed the share with {{subject}}',
+    },
+    guestRemoved: { label: 'Guest removed', sentence: '{{actor}} removed {{subject}}' },
+    guestLeft: { label: 'Guest left', sentence: '{{actor}} left the panel' },
+    shareExpired: { label: 'Share expired', sentence: 'The share with {{subject}} expired' },
+    deleted: { label: 'Panel deleted', sentence: '{{actor}} deleted the panel' },
+    tookOver: { label: 'Took over', sentence: '{{actor}} took over control from {{subject}}' },
+    watched: { label: 'Watched', sentence: '{{actor}} watched the panel' },
+    operated: { label: 'Operated', sentence: '{{actor}} operated the panel' },
+  },
+  details: {
+    serial: 'Serial {{serial}}',
+    serialChange: 'Serial {{previousSerial}} → {{serial}}',
+    duration: 'For {{duration}}',
+    rightsUntil: '{{rights}} · until {{time}}',
+  },
+  columns: {
+    time: 'Time',
+    timeZone: 'Time zone',
+    panel: 'Panel',
+    event: 'Event',
+    actor: 'By',
+    subject: 'Affected user',
+    duration: 'Duration (s)',
+    details: 'Details',
+  },
+};

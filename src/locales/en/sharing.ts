@@ -8,6 +8,7 @@ export const sharing = {
     canView: 'View',
     canOperate: 'Operate',
     canReceiveAlarms: 'Receive alarms',
+    none: 'No rights',
     granted: 'Allowed',
     denied: 'Not allowed',
   },

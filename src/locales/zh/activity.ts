@@ -1,1 +1,41 @@
-export const activity = {};
+export const activity = {
+  title: '活动记录',
+  summary: '过去一年中谁查看、操作或更改了 {{name}}。',
+  export: '导出为 CSV',
+  exportFailed: '无法导出记录，请检查网络后重试。',
+  deletedAccount: '已注销的账户',
+  empty: {
+    title: '暂无活动',
+    message: '查看、操作以及所有者、访客或硬件的每次变更都会显示在这里。',
+  },
+  events: {
+    added: { label: '添加面板', sentence: '{{actor}} 添加了面板' },
+    replaced: { label: '更换硬件', sentence: '{{actor}} 更换了硬件' },
+    transferred: { label: '转让', sentence: '{{actor}} 将面板转让给 {{subject}}' },
+    shared: { label: '共享', sentence: '{{actor}} 将面板共享给 {{subject}}' },
+    shareChanged: { label: '修改共享', sentence: '{{actor}} 修改了对 {{subject}} 的共享' },
+    guestRemoved: { label: '移除访客', sentence: '{{actor}} 移除了 {{subject}}' },
+    guestLeft: { label: '访客退出', sentence: '{{actor}} 退出了共享' },
+    shareExpired: { label: '共享到期', sentence: '对 {{subject}} 的共享已到期' },
+    deleted: { label: '删除面板', sentence: '{{actor}} 删除了面板' },
+    tookOver: { label: '接管控制', sentence: '{{actor}} 接管了 {{subject}} 的控制权' },
+    watched: { label: '查看', sentence: '{{actor}} 查看了面板' },
+    operated: { label: '操作', sentence: '{{actor}} 操作了面板' },
+  },
+  details: {
+    serial: '序列号 {{serial}}',
+    serialChange: '序列号 {{previousSerial}} → {{serial}}',
+    duration: '持续 {{duration}}',
+    rightsUntil: '{{rights}} · 至 {{time}}',
+  },
+  columns: {
+    time: '时间',
+    timeZone: '时区',
+    panel: '面板',
+    event: '事件',
+    actor: '执行人',
+    subject: '相关用户',
+    duration: '时长（秒）',
+    details: '详情',
+  },
+};

@@ -8,6 +8,7 @@ export const sharing = {
     canView: '查看',
     canOperate: '操作',
     canReceiveAlarms: '接收报警',
+    none: '无权限',
     granted: '允许',
     denied: '不允许',
   },
