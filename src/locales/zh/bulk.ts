@@ -1,1 +1,80 @@
-export const bulk = {};
+export const bulk = {
+  panelCount_one: '1 台面板',
+  panelCount_other: '{{count}} 台面板',
+  scope: '您拥有的 {{panels}}',
+  otherPanels: '另有 {{otherCount}} 台',
+  skippedNotice_one: '有 1 台面板是他人共享给您的，将被跳过。',
+  skippedNotice_other: '有 {{count}} 台面板是他人共享给您的，将被跳过。',
+  noneOwned: {
+    title: '这些面板都不属于您',
+    message: '只有面板的所有者才能共享、转让、解除共享、删除面板或设置推送。',
+  },
+  share: {
+    label: '共享',
+    confirmTitle: '共享 {{panels}}？',
+    confirmMessage:
+      '{{identifier}} 将成为访客，权限：{{rights}}。若对方已是访客，原有的权限和结束时间将被替换。',
+  },
+  transfer: {
+    label: '转让',
+    coverage: '是 {{panels}}中 {{sharedCount}} 台的访客',
+    noGuests: '所有权只能转让给访客，请先共享这些面板。',
+    intro: '您将与该访客互换角色。未共享给对方的面板将被跳过。',
+  },
+  release: {
+    label: '解除全部共享',
+    intro: '移除所有访客，您仍是所有者。',
+    confirmTitle: '移除 {{panels}}的所有访客？',
+    confirmMessage: '所有访客将立即失去访问权限，正在查看的实时画面也会结束。',
+  },
+  delete: {
+    label: '删除面板',
+    intro: '将删除面板本身，您和所有访客都将无法再访问。',
+    confirmTitle: '删除 {{panels}}？',
+    confirmMessage:
+      '您和所有访客都将失去访问权限，名称、备注和活动记录也会丢失。面板必须重新扫码添加后才能使用。',
+  },
+  push: {
+    label: '推送设置',
+    intro: '关闭推送后，报警仍会显示在消息中，但不会通知任何人。',
+    on: {
+      label: '推送开启',
+      action: '开启推送',
+      confirmTitle: '为 {{panels}}开启推送？',
+      confirmMessage: '每条报警都会通知您和有权接收报警的访客。',
+    },
+    off: {
+      label: '推送关闭',
+      action: '关闭推送',
+      confirmTitle: '为 {{panels}}关闭推送？',
+      confirmMessage: '您和访客都不会再收到报警通知。',
+    },
+  },
+  results: {
+    progress: '已完成 {{finishedCount}} / {{totalCount}}',
+    done: '{{doneCount}} 台成功',
+    skipped: '{{skippedCount}} 台跳过',
+    remaining: '{{remainingCount}} 台未完成',
+    failed: '服务器未能更改部分面板，可以放心重试。',
+    notSent: '与服务器的连接已中断，请在恢复后重试。',
+    leaveTitle: '尚未完成，确定离开？',
+    leaveMessage: '已成功的面板保持更改，其余面板不会再重试。',
+    leave: '离开',
+  },
+  outcomes: {
+    share: '已共享',
+    transfer: '已转让',
+    release: '已解除',
+    delete: '已删除',
+    pushOn: '推送已开',
+    pushOff: '推送已关',
+  },
+  statuses: {
+    failed: '失败',
+    notConfirmed: '未确认',
+    notSent: '未发送',
+    notOwner: '非所有者',
+    notGuest: '对方非访客',
+    waiting: '等待中',
+  },
+};

@@ -1,0 +1,1 @@
+export { BulkActionScreen as default } from '@/components/bulk/BulkActionScreen';
