@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+
+import type { DeviceGroup } from '@/fleet/deviceGroup';
+
+import { Icon } from '../Icon';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+import { useGroupSummary } from './useGroupSummary';
+
+export function GroupRow({ group }: { group: DeviceGroup }) {
+  const summary = useGroupSummary(group);
+  return (
+    <ListRow
+      title={group.name}
+      subtitle={summary}
+      leading={<IconTile icon="folder-outline" />}
+      trailing={<Icon name="chevron-forward" size={18} tone="faint" />}
+      onPress={() => router.navigate(`/groups/${group.id}`)}
+    />
+  );
+}
