@@ -31,7 +31,7 @@ export const browserTarget: Target = {
   async start(panels) {
     const bridge = createBridge(createRouteResolver(panels, process.env.BRIDGE_HOSTS));
     await listen(bridge, PORTS.bridge);
-    await startMetro(['dev/browser', '--localhost']);
+    await startMetro(['dev/browser', '--localhost'], { EXPO_NO_METRO_LAZY: '1' });
     await compileEntry();
   },
   formatInstructions: async () => `Open ${APP_URL} in Chromium, at a phone's size.`,
