@@ -72,7 +72,7 @@ runUntilShutdown(async () => {
   await target.assertPortsFree();
   await assertBackendCanStart();
 
-  console.log('Starting the Firebase emulators, the simulated panels and the app…');
+  console.log('Starting the emulators, the panels and the app. A first start takes minutes…');
   const panels = createFleetPanels(target);
   await Promise.all([startSeededBackend(panels), target.start(panels)]);
   await printSummary(target);
