@@ -2,11 +2,13 @@ import express, { type Express } from 'express';
 
 import type { Health } from '@/shared/health';
 
-import type { Context } from '../context';
+import type { Context, DatabaseContext } from '../context';
 import { createPanelRouter } from './createPanelRouter';
 import { GatewayError, sendError } from './gatewayError';
 
-export function createGateway(context: Context): Express {
+export type GatewayContext = DatabaseContext & Pick<Context, 'firebaseConfig'>;
+
+export function createGateway(context: GatewayContext): Express {
   const gateway = express().disable('x-powered-by');
   gateway.get('/health', (_request, response) => {
     const health: Health = {

@@ -6,11 +6,10 @@ import { http } from '@google-cloud/functions-framework';
 import { getTestServer } from '@google-cloud/functions-framework/testing';
 
 import { LOOPBACK_HOST } from '../../../dev/config';
-import type { Context } from '../../../functions/src/context';
-import { createGateway } from '../../../functions/src/gateway/createGateway';
+import { createGateway, type GatewayContext } from '../../../functions/src/gateway/createGateway';
 
 /** Serves the gateway on a free loopback port, in the HTTP host that Cloud Functions uses. */
-export async function serveGateway(context: Context) {
+export async function serveGateway(context: GatewayContext) {
   const functionName = `gateway-${randomUUID()}`;
   http(functionName, createGateway(context));
   const server = getTestServer(functionName).listen(0, LOOPBACK_HOST).unref();
