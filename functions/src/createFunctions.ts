@@ -14,12 +14,16 @@ import { createGateway } from './gateway/createGateway';
 import { runDailyCleanup } from './jobs/runDailyCleanup';
 import { runMinuteJob } from './jobs/runMinuteJob';
 
-type DeploymentOptions = Pick<GlobalOptions, 'region' | 'secrets'>;
+type DeploymentOptions = Pick<GlobalOptions, 'region' | 'secrets' | 'memory'>;
 
 /** Builds the Cloud Functions. `createAdapters` runs on the first request, when secrets exist. */
 export function createFunctions(createAdapters: () => BackendAdapters, options: DeploymentOptions) {
   const getContext = once(() => createContext(initializeApp(), createAdapters()));
   const getGateway = once(() => createGateway(getContext()));
+  const scheduleMinuteJob = (schedule: string) =>
+    onSchedule({ ...options, schedule, timeZone: 'UTC', timeoutSeconds: 120 }, () =>
+      runMinuteJob(getContext()),
+    );
 
   return {
     api: onCall({ ...options, timeoutSeconds: API_TIMEOUT_SECONDS }, (request) =>
@@ -35,9 +39,9 @@ export function createFunctions(createAdapters: () => BackendAdapters, options: 
         if (isRenamed) await propagateUsername(getContext(), params.userId);
       },
     ),
-    minuteJob: onSchedule({ ...options, schedule: '* * * * *', timeoutSeconds: 120 }, () =>
-      runMinuteJob(getContext()),
-    ),
+    // Consecutive runs may overlap by 5 s, which Cloud Scheduler does not allow within one job.
+    evenMinuteJob: scheduleMinuteJob('0-58/2 * * * *'),
+    oddMinuteJob: scheduleMinuteJob('1-59/2 * * * *'),
     dailyCleanup: onSchedule(
       { ...options, schedule: '17 3 * * *', timeZone: 'UTC', timeoutSeconds: 1800 },
       () => runDailyCleanup(getContext()),

@@ -8,6 +8,7 @@ import { serialSchema } from '@/shared/validation/label';
 
 import { createDatabaseContext, type DatabaseContext } from '../../functions/src/context';
 import { freeUnit } from '../../functions/src/devices/freeUnit';
+import { readEnvironment } from '../cli/settings';
 import { resolveUserPath, runCommand } from '../cli/runCommand';
 import { parseSerials } from './parseSerials';
 import { provisionUnits } from './provisionUnits';
@@ -23,7 +24,7 @@ const USAGE = `Usage: npm run provision -- ARGUMENTS
   --free SERIAL       Remove the unit's owner and guests, so that its label adds it again
 
   --out DIR           Where to write (default: provisioned)
-  --project ID        The Firebase project (default: $GCLOUD_PROJECT)
+  --project ID        The Firebase project (default: FIREBASE_PROJECT_ID in .env)
 
 Sign in first with "gcloud auth application-default login". See docs/deployment.md.`;
 
@@ -36,8 +37,8 @@ const OPTIONS = {
   help: { type: 'boolean', short: 'h' },
 } as const;
 
-function connectToProject(projectId = process.env.GCLOUD_PROJECT): DatabaseContext {
-  if (!projectId) throw new Error('Name the Firebase project with --project ID.');
+function connectToProject(projectId = readEnvironment().FIREBASE_PROJECT_ID): DatabaseContext {
+  if (!projectId) throw new Error('Pass --project ID, or set FIREBASE_PROJECT_ID in .env.');
   console.error(`Using project ${projectId}`);
   return createDatabaseContext(initializeApp({ projectId }));
 }
