@@ -1,13 +1,17 @@
+import { remove } from 'es-toolkit';
 import { logger } from 'firebase-functions/logger';
 
 import type { GatewayProbe } from '../adapters';
 import type { Context, DatabaseContext } from '../context';
 import { pollDeadlines } from '../jobs/pollDeadlines';
-import { findUnitsDueBy, getDeadline } from './deadlines';
+import type { UnitSnapshot } from '../units/unit';
+import { findUnitsDueBy, getDeadline, isOverdue } from './deadlines';
 import { recordRunStart, startGracePeriod } from './gracePeriod';
 import { markOffline } from './markOffline';
 
-const UNITS_PER_POLL = 1000;
+/** A unit that is due within this time has missed a heartbeat, so healthy units are not loaded. */
+const LOOKAHEAD_MS = 55_000;
+const MAX_QUEUE_LENGTH = 2000;
 
 export type HeartbeatCheckContext = DatabaseContext & Pick<Context, 'gatewayProbe'>;
 
@@ -25,16 +29,23 @@ async function isGatewayReachable(gatewayProbe: GatewayProbe): Promise<boolean> 
 export async function checkHeartbeats(context: HeartbeatCheckContext): Promise<void> {
   const { clock, gatewayProbe } = context;
   let graceUntil = await recordRunStart(context);
+  // Loaded ahead of their deadlines, so that the time a query takes delays no alarm.
+  let queuedUnits: UnitSnapshot[] = [];
 
   await pollDeadlines(clock, {
     async findNextDeadline(endTime) {
-      const [unit] = await findUnitsDueBy(context, endTime, 1);
+      if (queuedUnits.length === 0) {
+        const lookaheadTime = Math.min(endTime, clock.now() + LOOKAHEAD_MS);
+        queuedUnits = await findUnitsDueBy(context, lookaheadTime, MAX_QUEUE_LENGTH);
+      }
+      const unit = queuedUnits[0] ?? (await findUnitsDueBy(context, endTime, 1))[0];
       return unit && getDeadline(unit);
     },
-    async poll(deadline) {
+    async poll() {
       if (!(await isGatewayReachable(gatewayProbe))) graceUntil = await startGracePeriod(context);
-      if (clock.now() < Math.max(deadline, graceUntil)) return;
-      await markOffline(context, await findUnitsDueBy(context, clock.now(), UNITS_PER_POLL));
+      if (clock.now() < graceUntil) return;
+      const overdueUnits = remove(queuedUnits, (unit) => isOverdue(unit, clock.now()));
+      await markOffline(context, overdueUnits);
     },
   });
 }

@@ -11,6 +11,10 @@ export function getDeadline(unit: UnitSnapshot): number {
   return (unit.data().lastHeartbeatAt?.toMillis() ?? 0) + OFFLINE_TIMEOUT_MS;
 }
 
+export function isOverdue(unit: UnitSnapshot, now: number): boolean {
+  return unit.data().online && getDeadline(unit) <= now;
+}
+
 /** Returns at most `limit` online units whose deadline is at or before `time`, earliest first. */
 export async function findUnitsDueBy(
   { collections }: DatabaseContext,

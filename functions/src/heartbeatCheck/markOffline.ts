@@ -1,23 +1,23 @@
-import { chunk } from 'es-toolkit';
-import pMap from 'p-map';
-
 import { buildAlarm } from '../alarms/buildAlarm';
 import { getTimestamp, type DatabaseContext } from '../context';
-import { isWriteConflict } from '../database/writeConflicts';
+import { getExisting } from '../database/snapshots';
+import { mapChunks } from '../database/transactions';
+import { retryOnConflict } from '../database/writeConflicts';
 import { readBoundDevices } from '../units/boundDevices';
 import type { UnitSnapshot } from '../units/unit';
-import { getDeadline } from './deadlines';
+import { getDeadline, isOverdue } from './deadlines';
 
-const UNITS_PER_COMMIT = 100;
-const COMMIT_CONCURRENCY = 5;
 const OFFLINE_STATE = { online: false, onlineSince: null };
 
-async function commitOffline(context: DatabaseContext, units: UnitSnapshot[]): Promise<void> {
-  const devicesBySerial = await readBoundDevices(context, units);
+async function commitOffline(context: DatabaseContext, refs: UnitSnapshot['ref'][]): Promise<void> {
   const raisedAt = getTimestamp(context);
-  const batch = context.db.batch();
+  const units = await getExisting(context.db, refs);
+  const overdueUnits = units.filter((unit) => isOverdue(unit, raisedAt.toMillis()));
+  if (overdueUnits.length === 0) return;
 
-  for (const unit of units) {
+  const devicesBySerial = await readBoundDevices(context, overdueUnits);
+  const batch = context.db.batch();
+  for (const unit of overdueUnits) {
     batch.update(unit.ref, OFFLINE_STATE, { lastUpdateTime: unit.updateTime });
     const device = devicesBySerial.get(unit.id);
     if (!device) continue;
@@ -31,24 +31,11 @@ async function commitOffline(context: DatabaseContext, units: UnitSnapshot[]): P
   await batch.commit();
 }
 
-/** One conflict fails a whole commit, so a failed commit is split until the conflict is alone. */
-async function commitOrSplit(context: DatabaseContext, units: UnitSnapshot[]): Promise<void> {
-  try {
-    await commitOffline(context, units);
-  } catch (error) {
-    if (!isWriteConflict(error)) throw error;
-    if (units.length === 1) return;
-    const halves = chunk(units, Math.ceil(units.length / 2));
-    await Promise.all(halves.map((half) => commitOrSplit(context, half)));
-  }
-}
-
 /**
- * Marks `units` and their devices offline, with one alarm each. A unit that has changed since it
- * was read is skipped, so a concurrent heartbeat wins; if it is still overdue, the next poll has it.
+ * Marks those of `units` that are still overdue offline, with their devices and one alarm each.
+ * A concurrent heartbeat fails the commit's precondition, and the retry then omits that unit.
  */
 export async function markOffline(context: DatabaseContext, units: UnitSnapshot[]): Promise<void> {
-  await pMap(chunk(units, UNITS_PER_COMMIT), (unitChunk) => commitOrSplit(context, unitChunk), {
-    concurrency: COMMIT_CONCURRENCY,
-  });
+  const unitRefs = units.map(({ ref }) => ref);
+  await mapChunks(unitRefs, (refs) => retryOnConflict(() => commitOffline(context, refs)));
 }
