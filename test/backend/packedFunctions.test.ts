@@ -13,7 +13,7 @@ import { execa } from 'execa';
 
 import { DEV_FIREBASE_CONFIG } from '../../dev/config';
 import { createFunctions } from '../../functions/src/createFunctions';
-import { packFunctions } from './packFunctions';
+import { packFunctions } from '../../scripts/deploy/packFunctions';
 
 const SENDER_SETTINGS = {
   'no sender': {},
