@@ -43,5 +43,6 @@ export const errors = {
   'account-not-found': 'No account has this phone number or e-mail. They need to register first.',
   'self-share': 'This is your own account.',
   'expiry-in-past': 'Choose an end date in the future.',
+  'alarm-not-found': 'This alarm no longer exists.',
   'group-not-found': 'This group no longer exists.',
 } satisfies Record<ErrorCode, string>;

@@ -37,5 +37,6 @@ export const errors = {
   'account-not-found': '没有使用此手机号或邮箱的账户，对方需要先注册。',
   'self-share': '这是您自己的账户。',
   'expiry-in-past': '请选择将来的结束日期。',
+  'alarm-not-found': '此报警已不存在。',
   'group-not-found': '此分组已不存在。',
 };
