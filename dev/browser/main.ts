@@ -5,6 +5,7 @@ import { startApp } from '@/startApp';
 import { createRfbClient } from '../../modules/rfb';
 import { LOOPBACK_HOST } from '../config';
 import { connectEmulators } from '../connectEmulators';
+import { createLocalPushChannel } from '../localPushChannel';
 import { DatePicker } from './DatePicker';
 import { downloadFile } from './downloadFile';
 import { networkState } from './networkState';
@@ -20,6 +21,7 @@ startApp({
   openTcp,
   createVncClient: () => createRfbClient(openTcp),
   networkState,
+  pushChannel: createLocalPushChannel(),
   secretStore,
   shareFile: downloadFile,
   DatePicker,

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { PushNotices } from '@/components/messages/PushNotices';
 import { ServerChecks } from '@/components/shell/ServerChecks';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -8,6 +9,7 @@ export default function MemberLayout() {
   return (
     <>
       <ServerChecks />
+      <PushNotices />
       <Stack screenOptions={{ headerShown: false }} />
     </>
   );

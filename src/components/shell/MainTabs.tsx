@@ -8,6 +8,7 @@ import { getTabBarMode } from '@/navigation/tabBarMode';
 import { FAST_TRANSITION } from '@/theme/transitions';
 
 import { Icon, type IconName } from '../Icon';
+import { useUnreadBadge } from '../messages/useUnreadBadge';
 import { NavigationTabs } from './NavigationTabs';
 
 const DRIFT_DISTANCE = 20;
@@ -50,6 +51,7 @@ function getTabOptions(title: string, icon: TabIcon): BottomTabNavigationOptions
 export function MainTabs() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const unreadBadge = useUnreadBadge();
   const isRail = getTabBarMode(useWindowDimensions()) === 'rail';
   const transition = useReducedMotion() ? {} : CROSS_FADE;
   // The tab bar covers the inset on its own side.
@@ -75,7 +77,10 @@ export function MainTabs() {
       <Tabs.Screen name="projects" options={getTabOptions(t('common.tabs.projects'), 'layers')} />
       <Tabs.Screen
         name="messages"
-        options={getTabOptions(t('common.tabs.messages'), 'notifications')}
+        options={{
+          ...getTabOptions(t('common.tabs.messages'), 'notifications'),
+          tabBarBadge: unreadBadge,
+        }}
       />
       <Tabs.Screen
         name="account"

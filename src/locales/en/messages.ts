@@ -1,1 +1,37 @@
-export const messages = {};
+export const messages = {
+  unread: 'Unread',
+  types: { all: 'All', offline: 'Offline', online: 'Online', custom: 'Custom' },
+  events: { offline: 'Went offline', online: 'Came online' },
+  flapping: 'Unstable connection, {{alarmCount}} changes',
+  panelCount: '{{deviceCount}} panels',
+  refresh: 'Refresh',
+  markRead: 'Mark as read',
+  markAllRead: 'Mark all as read',
+  markAllTypes: {
+    title: 'Mark other types as read too?',
+    message: 'This marks every alarm up to the newest one shown, including those the filter hides.',
+  },
+  acknowledge: 'Acknowledge',
+  acknowledgeAll: 'Acknowledge all',
+  acknowledgeHint: 'Everyone who received this alarm sees who acknowledged it, and when.',
+  acknowledged: 'Acknowledged',
+  alreadyAcknowledged: 'Someone else acknowledged this alarm first.',
+  acknowledgedBy: 'Acknowledged by {{username}} · {{time}}',
+  acknowledgedCount: '{{acknowledgedCount}} of {{alarmCount}} acknowledged',
+  deletedUser: 'Deleted account',
+  details: {
+    serial: 'Serial',
+    raisedAt: 'Raised',
+    acknowledgedBy: 'Acknowledged by',
+    acknowledgedAt: 'Acknowledged',
+  },
+  newAlarms: '{{alarmCount}} new alarms',
+  latestAlarm: '{{deviceName}}: {{text}}',
+  retention: 'Alarms are kept for 30 days.',
+  olderNeedServer: 'Older alarms load as soon as the server can be reached.',
+  empty: {
+    title: 'No alarms',
+    message: 'When a panel goes offline, comes online or raises an alarm, it shows here.',
+  },
+  noMatch: { title: 'No alarms match this filter', action: 'Show all alarms' },
+};

@@ -1,1 +1,37 @@
-export const messages = {};
+export const messages = {
+  unread: '未读',
+  types: { all: '全部', offline: '离线', online: '上线', custom: '自定义' },
+  events: { offline: '已离线', online: '已上线' },
+  flapping: '连接不稳定，状态变化 {{alarmCount}} 次',
+  panelCount: '{{deviceCount}} 个面板',
+  refresh: '刷新',
+  markRead: '标为已读',
+  markAllRead: '全部标为已读',
+  markAllTypes: {
+    title: '其他类型也标为已读？',
+    message: '当前显示的最新报警及更早的所有报警都将标为已读，包括被筛选隐藏的报警。',
+  },
+  acknowledge: '确认报警',
+  acknowledgeAll: '全部确认',
+  acknowledgeHint: '收到此报警的所有人都能看到确认人和确认时间。',
+  acknowledged: '已确认',
+  alreadyAcknowledged: '其他人已先确认此报警。',
+  acknowledgedBy: '{{username}} 已确认 · {{time}}',
+  acknowledgedCount: '已确认 {{acknowledgedCount}} 条，共 {{alarmCount}} 条',
+  deletedUser: '已注销的账户',
+  details: {
+    serial: '序列号',
+    raisedAt: '报警时间',
+    acknowledgedBy: '确认人',
+    acknowledgedAt: '确认时间',
+  },
+  newAlarms: '{{alarmCount}} 条新报警',
+  latestAlarm: '{{deviceName}}：{{text}}',
+  retention: '报警保留 30 天。',
+  olderNeedServer: '连接到服务器后将加载更早的报警。',
+  empty: {
+    title: '暂无报警',
+    message: '面板离线、上线或发出报警时，会显示在这里。',
+  },
+  noMatch: { title: '没有符合筛选条件的报警', action: '显示全部报警' },
+};

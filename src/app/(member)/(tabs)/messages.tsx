@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { ScrollPage } from '@/components/page/ScrollPage';
-
-export default function MessagesRoute() {
-  const { t } = useTranslation();
-  return <ScrollPage title={t('common.tabs.messages')} isRoot />;
-}
+export { MessagesScreen as default } from '@/components/messages/MessagesScreen';

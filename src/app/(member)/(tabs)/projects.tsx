@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { ScrollPage } from '@/components/page/ScrollPage';
-
-export default function ProjectsRoute() {
-  const { t } = useTranslation();
-  return <ScrollPage title={t('common.tabs.projects')} isRoot />;
-}
+export { ProjectsScreen as default } from '@/components/projects/ProjectsScreen';

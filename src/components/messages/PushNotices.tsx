@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { describeAlarm } from '@/alarms/describeAlarm';
+import { i18n } from '@/locales/i18n';
+import type { PushMessage } from '@/platform/pushChannel';
+import { getAdapters } from '@/services/adapters';
+import { showToast, useToastStore, type Toast } from '@/stores/toastStore';
+
+function buildAlarmNotice(message: PushMessage): Toast {
+  return {
+    tone: message.type === 'online' ? 'success' : 'warning',
+    title: message.deviceName,
+    message: describeAlarm(message, i18n.t),
+    onPress: () => router.navigate(`/devices/${message.deviceId}`),
+  };
+}
+
+function buildSummaryNotice(newestMessage: PushMessage, alarmCount: number): Toast {
+  return {
+    tone: 'warning',
+    title: i18n.t('messages.newAlarms', { alarmCount }),
+    message: i18n.t('messages.latestAlarm', {
+      deviceName: newestMessage.deviceName,
+      text: describeAlarm(newestMessage, i18n.t),
+    }),
+    onPress: () => router.dismissTo('/messages'),
+  };
+}
+
+/** A message that arrives while a notice is visible joins it, so that none is replaced unseen. */
+function createMessageHandler() {
+  let notice: Toast | undefined;
+  let alarmCount = 0;
+  return (message: PushMessage) => {
+    alarmCount = useToastStore.getState().toast === notice ? alarmCount + 1 : 1;
+    notice = alarmCount === 1 ? buildAlarmNotice(message) : buildSummaryNotice(message, alarmCount);
+    showToast(notice);
+  };
+}
+
+/** Shows the messages of the entry's `PushChannel`, if it has one. Mounted while signed in. */
+export function PushNotices() {
+  useEffect(() => {
+    const { pushChannel } = getAdapters();
+    if (!pushChannel) return;
+    const unsubscribe = pushChannel.onMessage(createMessageHandler());
+    pushChannel
+      .register()
+      .catch((error: unknown) => console.error('Cannot register the push channel', error));
+    return unsubscribe;
+  }, []);
+  return null;
+}
