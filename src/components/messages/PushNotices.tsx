@@ -7,6 +7,12 @@ import type { PushMessage } from '@/platform/pushChannel';
 import { getAdapters } from '@/services/adapters';
 import { showToast, useToastStore, type Toast } from '@/stores/toastStore';
 
+/** From a screen above the tabs, `navigate` would push a second tab navigator. */
+function openMessagesTab(): void {
+  if (router.canDismiss()) router.dismissTo('/messages');
+  else router.navigate('/messages');
+}
+
 function buildAlarmNotice(message: PushMessage): Toast {
   return {
     tone: message.type === 'online' ? 'success' : 'warning',
@@ -24,7 +30,7 @@ function buildSummaryNotice(newestMessage: PushMessage, alarmCount: number): Toa
       deviceName: newestMessage.deviceName,
       text: describeAlarm(newestMessage, i18n.t),
     }),
-    onPress: () => router.dismissTo('/messages'),
+    onPress: openMessagesTab,
   };
 }
 
