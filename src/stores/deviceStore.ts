@@ -1,4 +1,10 @@
-import { buildDeviceIndex, updateDeviceIndex, type DeviceIndex } from '@/fleet/deviceIndex';
+import {
+  buildDeviceIndex,
+  createDeviceLookup,
+  updateDeviceIndex,
+  type DeviceIndex,
+  type DeviceLookup,
+} from '@/fleet/deviceIndex';
 import { buildFleet, type FleetDevice } from '@/fleet/fleetDevice';
 import { queryDevices, type DeviceQuery } from '@/fleet/queryDevices';
 import { watchDevices } from '@/services/devices/watchDevices';
@@ -11,7 +17,7 @@ interface DeviceState {
   /** False until the saved copy or the server's first result arrives. */
   isLoaded: boolean;
   devices: FleetDevice[];
-  devicesById: ReadonlyMap<string, FleetDevice>;
+  devicesById: DeviceLookup;
   index: DeviceIndex;
 }
 
@@ -21,9 +27,8 @@ export const [useDeviceStore, subscribeToDevices] = createUserStore<DeviceState>
     let index = EMPTY_INDEX;
     return watchDevices(userId, (documents) => {
       const devices = buildFleet(documents);
-      const devicesById = new Map(devices.map((device) => [device.id, device]));
       index = updateDeviceIndex(index, devices);
-      setState({ isLoaded: true, devices, devicesById, index });
+      setState({ isLoaded: true, devices, devicesById: createDeviceLookup(index), index });
     });
   },
 );
@@ -47,9 +52,11 @@ export function waitForDeviceChange(
   deviceId: string,
   isApplied: (device: FleetDevice | undefined) => boolean,
 ): Promise<void> {
+  const showsChange = ({ isLoaded, devicesById }: DeviceState) =>
+    isLoaded && isApplied(devicesById.get(deviceId));
   return new Promise((resolve, reject) => {
-    const unsubscribe = useDeviceStore.subscribe(({ isLoaded, devicesById }) => {
-      if (isLoaded && isApplied(devicesById.get(deviceId))) resolve();
+    const unsubscribe = useDeviceStore.subscribe((state, previousState) => {
+      if (showsChange(state) && !showsChange(previousState)) resolve();
     });
     void request.then(resolve, reject).finally(unsubscribe);
   });
