@@ -25,10 +25,10 @@ export function GuestAccess({ share }: { share: Share }) {
     <Section title={t('devices.detail.yourAccess')}>
       <Card>
         <DetailRow label={t('devices.detail.sharedBy')} value={share.ownerName} />
-        <DetailRow
-          label={t('sharing.expiry.title')}
-          value={expiresAt === null ? timeLeft : `${timeLeft} · ${formatDateTime(expiresAt)}`}
-        />
+        <DetailRow label={t('devices.detail.duration')} value={timeLeft} />
+        {expiresAt !== null && (
+          <DetailRow label={t('sharing.expiry.title')} value={formatDateTime(expiresAt)} />
+        )}
         <View style={styles.divider} />
         {RIGHT_NAMES.map((name) => (
           <View key={name} accessible style={styles.right}>

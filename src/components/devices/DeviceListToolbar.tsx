@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ROLE_FILTER_IDS } from '@/fleet/deviceFilter';
 import { SORT_ORDERS } from '@/fleet/queryDevices';
+import { getTabBarMode } from '@/navigation/tabBarMode';
 import { useGroupStore } from '@/stores/groupStore';
 import { updatePreferences, usePreferenceStore } from '@/stores/preferenceStore';
 import { showErrorToast } from '@/stores/toastStore';
-import { SPACE } from '@/theme/metrics';
+import { GUTTER, SPACE } from '@/theme/metrics';
 
 import { Chip } from '../Chip';
 import { ChipBar } from '../ChipBar';
@@ -73,9 +74,11 @@ export function DeviceListToolbar({
   onFilterChange,
 }: Props) {
   const { t } = useTranslation();
+  // A phone in landscape has no height to spare for a second line.
+  const isOneLine = getTabBarMode(useWindowDimensions()) === 'rail';
   return (
-    <View style={styles.toolbar}>
-      <View style={styles.searchRow}>
+    <View style={isOneLine ? styles.oneLine : styles.twoLines}>
+      <View style={[styles.searchRow, isOneLine && styles.searchColumn]}>
         <SearchField
           label={t('devices.list.search')}
           value={searchText}
@@ -83,12 +86,17 @@ export function DeviceListToolbar({
         />
         <SortMenu />
       </View>
-      <FilterChips filterId={filterId} onFilterChange={onFilterChange} />
+      <View style={isOneLine && styles.chipColumn}>
+        <FilterChips filterId={filterId} onFilterChange={onFilterChange} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: SPACE.xs, marginBottom: -SPACE.xs },
+  oneLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  searchColumn: { flex: 1 },
+  chipColumn: { flex: 1, paddingHorizontal: GUTTER, marginRight: -GUTTER },
+  twoLines: { gap: SPACE.xs, marginBottom: -SPACE.xs },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginRight: -SPACE.sm },
 });

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceQuery } from '@/stores/deviceStore';
 
+import { BulkActionsSheet } from '../bulk/BulkActionsSheet';
 import { IconButton } from '../IconButton';
 import { SelectionToolbar } from '../SelectionToolbar';
 
@@ -13,6 +15,7 @@ interface Props {
 
 export function DeviceSelectionToolbar({ selectedIds, onCancel }: Props) {
   const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The user can lose access to a device while it is selected.
   const devices = useDeviceQuery({ filter: ({ id }) => selectedIds.has(id) });
   const deviceIds = devices.map(({ id }) => id);
@@ -29,6 +32,18 @@ export function DeviceSelectionToolbar({ selectedIds, onCancel }: Props) {
         disabled={deviceIds.length === 0}
         requiresServer
         onPress={openGrid}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('devices.list.bulkActions')}
+        disabled={deviceIds.length === 0}
+        requiresServer
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <BulkActionsSheet
+        deviceIds={deviceIds}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
       />
     </SelectionToolbar>
   );

@@ -24,15 +24,25 @@ export function RouteDevice({ screen: Screen, requiresOwner = false }: Props) {
   if (device && (device.role === 'owner' || !requiresOwner)) return <Screen device={device} />;
   return (
     <ScrollPage title={device?.name ?? t('devices.unavailable.title')}>
-      {isLoaded ? (
+      {!isLoaded && <LoadingView />}
+      {isLoaded && !device && (
         <EmptyView
           icon="lock-closed-outline"
           title={t('devices.unavailable.heading')}
-          message={t(device ? 'errors.not-owner' : 'devices.unavailable.message')}
+          message={t('devices.unavailable.message')}
           action={{ label: t('devices.unavailable.action'), onPress: () => router.dismissTo('/') }}
         />
-      ) : (
-        <LoadingView />
+      )}
+      {device?.share && (
+        <EmptyView
+          icon="key-outline"
+          title={t('devices.ownerOnly.heading')}
+          message={t('devices.ownerOnly.message', { owner: device.share.ownerName })}
+          action={{
+            label: t('devices.scan.open'),
+            onPress: () => router.dismissTo(`/devices/${deviceId}`),
+          }}
+        />
       )}
     </ScrollPage>
   );

@@ -21,7 +21,9 @@ export function ReplaceScreen({ device }: { device: FleetDevice }) {
   const closeScreen = useCloseScreen();
   const [label, setLabel] = useState<Label | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { id: deviceId, name, serial: oldSerial } = device;
+  // After a lost response, `device` can have the new serial while the dialog is still open.
+  const [oldSerial] = useState(device.serial);
+  const { id: deviceId, name } = device;
 
   async function replaceUnit({ serial, key }: Label) {
     const request = callApi('replaceDevice', { deviceId, serial, key });

@@ -64,7 +64,6 @@ export function ExpiryField({ value, onChange }: Props) {
           />
         ))}
         <Chip
-          icon="calendar-outline"
           label={t('sharing.expiry.date')}
           isSelected={value.type === 'at'}
           onPress={openPicker}

@@ -74,6 +74,7 @@ export const devices = {
     listSeparator: ', ',
     access: 'Access',
     yourAccess: 'Your access',
+    duration: 'Duration',
     sharedBy: 'Shared by',
     activity: 'Activity',
     activityCaption: 'Who watched, operated or changed it',
@@ -137,5 +138,9 @@ export const devices = {
     heading: 'No access',
     message: 'This panel was deleted, or is no longer shared with you.',
     action: 'Back to Devices',
+  },
+  ownerOnly: {
+    heading: 'For the owner only',
+    message: '{{owner}} owns this panel, and you are a guest.',
   },
 };

@@ -73,6 +73,7 @@ export const devices = {
     listSeparator: '、',
     access: '访问',
     yourAccess: '我的权限',
+    duration: '有效期',
     sharedBy: '共享者',
     activity: '活动记录',
     activityCaption: '查看、操作和更改的记录',
@@ -112,8 +113,8 @@ export const devices = {
     done: '“{{name}}”已改用 {{serial}}',
   },
   push: {
-    on: '推送报警',
-    off: '不推送报警',
+    on: '已开启',
+    off: '已关闭',
     switch: '推送报警',
     switchCaption: '推送给您和有权接收报警的访客',
     feedHint: '无论是否开启，报警都会显示在“消息”中。',
@@ -136,5 +137,9 @@ export const devices = {
     heading: '无权访问',
     message: '此面板已被删除，或已不再与您共享。',
     action: '返回设备列表',
+  },
+  ownerOnly: {
+    heading: '仅限所有者',
+    message: '此面板的所有者是 {{owner}}，您是访客。',
   },
 };
