@@ -26,8 +26,8 @@ test('a pending request grants nothing', async () => {
 });
 
 test('control that is given goes to the requester, not to a third user', async () => {
-  const { engineer, holder, requester, thirdUser, readSession } = await createRequestedDevice();
-  await holder.answer(engineer, true);
+  const { holder, requester, thirdUser, readSession } = await createRequestedDevice();
+  await holder.release();
 
   assert.equal((await readSession()).occupiedBy, 'Service Engineer');
   assert.equal((await thirdUser.acquire()).isGranted, false);
@@ -35,23 +35,23 @@ test('control that is given goes to the requester, not to a third user', async (
 });
 
 test('control that the requester never acquires becomes free', async () => {
-  const { clock, engineer, holder, thirdUser } = await createRequestedDevice();
-  await holder.answer(engineer, true);
+  const { clock, holder, thirdUser } = await createRequestedDevice();
+  await holder.release();
   clock.advance(RESERVATION_DURATION_MS);
   assert.equal((await thirdUser.acquire()).isGranted, true);
 });
 
 test('a declined request leaves the occupant in control', async () => {
   const { engineer, holder, requester } = await createRequestedDevice();
-  await holder.answer(engineer, false);
+  await holder.decline(engineer);
 
   assert.deepEqual(await requester.acquire(), { isGranted: false, requestStatus: 'declined' });
   assert.deepEqual(await holder.renew(), { isGranted: true, requester: null });
 });
 
-test('only the occupant can answer a request', async () => {
-  const { engineer, requester } = await createRequestedDevice();
-  await requester.answer(engineer, true);
+test('only the occupant can decline a request', async () => {
+  const { engineer, requester, thirdUser } = await createRequestedDevice();
+  await thirdUser.decline(engineer);
   assert.deepEqual(await requester.acquire(), { isGranted: false, requestStatus: 'pending' });
 });
 
@@ -110,9 +110,9 @@ test('a take-over waits for the whole lease of an occupant who has lost the serv
 });
 
 test('a take-over displaces a pending request', async () => {
-  const { owner, engineer, device, holder, requester } = await createRequestedDevice();
+  const { owner, device, holder, requester } = await createRequestedDevice();
   await connectOperator(owner, device).takeOver();
-  await holder.answer(engineer, true);
+  await holder.release();
   assert.equal((await requester.acquire()).isGranted, false);
 });
 

@@ -7,7 +7,7 @@ import { getVncAccess } from './getVncAccess';
 import {
   acquireLease,
   addRequest,
-  answerRequest,
+  declineRequest,
   endLease,
   forceRequest,
   holdsLease,
@@ -63,7 +63,7 @@ export const controlHandlers: Handlers<typeof controlOperations> = {
     );
   },
 
-  // The next three require no right: a user who has just lost it must still be able to let go.
+  // The next three require no right: a user who has just lost it must still be able to release.
 
   async releaseControl(context, { serial, leaseId }) {
     await updateControl(context, serial, (current, now) =>
@@ -71,9 +71,9 @@ export const controlHandlers: Handlers<typeof controlOperations> = {
     );
   },
 
-  async answerControlRequest(context, { serial, leaseId, ...answer }) {
-    await updateControl(context, serial, (current, now) =>
-      holdsLease(current, context.userId, leaseId) ? answerRequest(current, answer, now) : current,
+  async declineControlRequest(context, { serial, leaseId, requesterId }) {
+    await updateControl(context, serial, (current) =>
+      holdsLease(current, context.userId, leaseId) ? declineRequest(current, requesterId) : current,
     );
   },
 

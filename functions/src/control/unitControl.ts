@@ -95,14 +95,8 @@ export function withdrawRequest(control: UnitControl, userId: string): UnitContr
   return control.request?.user.id === userId ? { ...control, request: null } : control;
 }
 
-/** Acceptance ends the lease even if the request is gone, since the holder has stopped renewing. */
-export function answerRequest(
-  { lease, request }: UnitControl,
-  { requesterId, isAccepted }: { requesterId: string; isAccepted: boolean },
-  now: number,
-): UnitControl {
-  const isAnswerable = request?.status === 'pending' && request.user.id === requesterId;
-  const status = isAccepted ? 'accepted' : 'declined';
-  const answered: UnitControl = { lease, request: isAnswerable ? { ...request, status } : request };
-  return isAccepted ? endLease(answered, now) : answered;
+export function declineRequest(control: UnitControl, requesterId: string): UnitControl {
+  const { request } = control;
+  if (request?.status !== 'pending' || request.user.id !== requesterId) return control;
+  return { ...control, request: { ...request, status: 'declined' } };
 }

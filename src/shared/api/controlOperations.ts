@@ -57,6 +57,7 @@ export const controlOperations = {
     input: leaseSchema,
     output: z.union([grantSchema, renewalRefusalSchema]),
   }),
+  /** Also gives control: the unit stays reserved for a user whose request is pending. */
   releaseControl: defineOperation({ access: 'member', input: leaseSchema, output: z.void() }),
   requestControl: defineOperation({ access: 'member', input: unitSchema, output: z.void() }),
   withdrawControlRequest: defineOperation({
@@ -64,9 +65,9 @@ export const controlOperations = {
     input: unitSchema,
     output: z.void(),
   }),
-  answerControlRequest: defineOperation({
+  declineControlRequest: defineOperation({
     access: 'member',
-    input: leaseSchema.extend({ requesterId: userIdSchema, isAccepted: z.boolean() }),
+    input: leaseSchema.extend({ requesterId: userIdSchema }),
     output: z.void(),
   }),
   takeOverControl: defineOperation({ access: 'member', input: unitSchema, output: z.void() }),

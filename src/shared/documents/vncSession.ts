@@ -1,7 +1,7 @@
 export type VncState = 'connecting' | 'live' | 'occupied' | 'closed' | 'error';
 
-/** `accepted` and `forced` (the owner's take-over) end the occupant's control. */
-export const CONTROL_REQUEST_STATUSES = ['pending', 'declined', 'accepted', 'forced'] as const;
+/** `forced` is the owner's take-over, which the occupant cannot decline. */
+export const CONTROL_REQUEST_STATUSES = ['pending', 'declined', 'forced'] as const;
 export type ControlRequestStatus = (typeof CONTROL_REQUEST_STATUSES)[number];
 
 /** `vncSessions/{deviceId}`: who operates the device. It mirrors the lease of the device's unit. */

@@ -12,8 +12,7 @@ export function connectOperator(user, device) {
     request: () => user.call('requestControl', input),
     withdraw: () => user.call('withdrawControlRequest', input),
     takeOver: () => user.call('takeOverControl', input),
-    answer: (requester, isAccepted) =>
-      user.call('answerControlRequest', { ...input, requesterId: requester.id, isAccepted }),
+    decline: ({ id }) => user.call('declineControlRequest', { ...input, requesterId: id }),
   };
 }
 
