@@ -6,6 +6,8 @@ import { createLineSchema, MAX_LENGTH, normalizeAsciiInput } from '@/shared/vali
 
 export const MAX_VNC_PASSWORD_LENGTH = 128;
 
+export const vncPasswordSchema = z.string().max(MAX_VNC_PASSWORD_LENGTH, failWith('tooLong'));
+
 /** `IP:PORT`, with an optional `vnc://` scheme or the double colon of VNC viewers. */
 const ADDRESS_PATTERN = /^(?:vnc:\/\/)?([\d.]+)(?:::?(\d+))?\/?$/i;
 
@@ -31,7 +33,7 @@ export const localPanelFormSchema = fieldsSchema
       name: createLineSchema(MAX_LENGTH.deviceName),
       ip: ipv4Schema,
       port: portTextSchema,
-      vncPassword: z.string().max(MAX_VNC_PASSWORD_LENGTH, failWith('tooLong')),
+      vncPassword: vncPasswordSchema,
     }),
   )
   .transform((settings) => ({ ...settings, name: settings.name || settings.ip }));

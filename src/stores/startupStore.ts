@@ -2,6 +2,7 @@ import { once } from 'es-toolkit';
 import { create } from 'zustand';
 
 import { loadLocalPanels } from './localPanelStore';
+import { loadMonitorConfig } from './monitorConfigStore';
 import { loadPreferences } from './preferenceStore';
 import { loadServer } from './serverStore';
 import { restoreSession } from './sessionStore';
@@ -10,7 +11,7 @@ export const useStartupStore = create(() => ({ isRestored: false }));
 
 /** Reads only the phone's storage, so start-up never waits for a network. */
 export const restoreSavedState = once(async () => {
-  await Promise.all([loadPreferences(), loadServer(), loadLocalPanels()]);
+  await Promise.all([loadPreferences(), loadServer(), loadLocalPanels(), loadMonitorConfig()]);
   await restoreSession();
   useStartupStore.setState({ isRestored: true });
 });

@@ -9,6 +9,7 @@ import { CORNER, SPACE } from '@/theme/metrics';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { RoleBadge } from '../devices/RoleBadge';
+import { OccupancyLabel } from '../monitor/OccupancyLabel';
 import { StatusDot } from '../StatusDot';
 import { ThemedText } from '../ThemedText';
 import { useServerTime } from '../useServerTime';
@@ -88,6 +89,7 @@ export function DeviceOverview({ device }: { device: FleetDevice }) {
             <RoleBadge role={device.role} />
           </View>
         </View>
+        <OccupancyLabel deviceId={device.id} />
       </View>
       <LiveViewButtons device={device} />
     </Card>

@@ -1,1 +1,176 @@
-export const monitor = {};
+export const monitor = {
+  picture: 'Panel screen',
+  noPicture: 'No picture yet',
+  pictureOutdated: 'This picture may be out of date',
+  connect: 'Connect',
+  disconnect: 'Disconnect',
+  operate: 'Operate',
+  watching: 'Watching',
+  occupied: 'Occupied: {{name}}',
+  status: {
+    connecting: 'Connecting',
+    retrying: 'Retry {{retryNumber}} of {{retryCount}}',
+    live: 'Live',
+    stale: 'Not responding',
+    closed: 'Closed',
+    error: 'No connection',
+  },
+  failure: {
+    unreachable: {
+      title: 'Not reachable from this network',
+      message: "Join the site's Wi-Fi or VPN, and check that the panel is switched on.",
+    },
+    connectionLost: {
+      title: 'Connection lost',
+      message: 'The panel stopped answering or closed the connection.',
+    },
+    rejected: {
+      title: 'The panel refused the connection',
+      message: 'It may have too many viewers, or be locked after wrong passwords. Wait a minute.',
+    },
+    wrongMachine: {
+      title: 'Another machine is at this address',
+      message: "No input was sent to it. Check that you are on the right site's Wi-Fi or VPN.",
+    },
+    passwordRequired: {
+      title: 'Password needed',
+      message: 'This panel asks for a VNC password.',
+    },
+    wrongPassword: {
+      title: 'Wrong password',
+      message: 'The panel did not accept the saved VNC password.',
+    },
+    passwordRefused: {
+      title: 'The password was refused',
+      message:
+        "This is another machine, or a changed password. Check that you are on the right site's network.",
+    },
+    unsupportedSecurity: {
+      title: 'Unsupported security type',
+      message: "Set the panel's VNC server to use a standard VNC password.",
+    },
+    invalidData: {
+      title: 'The picture cannot be read',
+      message: 'The panel sent damaged data, or a screen larger than 4096 × 4096.',
+    },
+    noAccess: {
+      title: 'Cannot open this panel',
+      message: 'The server is unreachable. On site, the Local tab connects without it.',
+    },
+  },
+  password: {
+    enter: 'Enter password',
+    message: "Enter the panel's VNC password. It stays in this phone's secure storage.",
+  },
+  viewOnly: {
+    title: 'View only',
+    message: 'Touch and keyboard need the operate right, which the owner can give you.',
+  },
+  noViewRight: {
+    title: 'You cannot watch this panel',
+    message: 'Its owner has not given you the view right, or has taken it back.',
+  },
+  releaseUncertain: {
+    title: 'A button may still be held',
+    message: 'The connection broke during your press. Check the machine.',
+    action: 'I have checked',
+  },
+  confirmPanel: {
+    title: 'Is this the right machine?',
+    message: 'It has no password or serial to prove it. Check the picture before you operate it.',
+    action: 'Yes, allow input',
+  },
+  localOccupied: {
+    title: 'Someone is operating this panel',
+    message: 'Touch was locked for you. Agree with them before you unlock it.',
+  },
+  control: {
+    acquiring: 'Taking control',
+    held: 'In control',
+    acquire: 'Take control',
+    release: 'Release control',
+    request: 'Ask for control',
+    withdraw: 'Cancel request',
+    takeOver: 'Take over',
+    requested: '{{name}} asks for control',
+    give: 'Give control',
+    decline: 'Decline',
+    keep: 'Keep control',
+    offline: 'You can watch, but taking control needs the server.',
+    offlineHeld: 'Your control ends in a few seconds unless it comes back.',
+    idle: {
+      title: 'Control ends within 30 seconds',
+      message: 'You have not touched the panel for a while.',
+    },
+    requesting: {
+      title: 'Waiting for an answer',
+      message: 'You get control as soon as the occupant gives it.',
+    },
+    takingOver: {
+      title: 'Taking over',
+      message: "You get control once the other phone's input has stopped: 30 seconds at most.",
+    },
+    confirmTakeOver: {
+      title: 'Take over from {{name}}?',
+      message: 'They lose control without being asked, and any button they hold is released.',
+    },
+    ended: {
+      declined: 'Your request was declined',
+      unanswered: 'Your request was not answered',
+      handedOver: 'You handed over control',
+      takenOver: 'The owner took over control',
+      idle: 'Control ended after 5 idle minutes',
+      expired: 'Control ended: the server was out of reach',
+      failed: 'You do not have control',
+    },
+  },
+  tools: {
+    touchLock: 'Touch lock',
+    keyboard: 'Keyboard',
+    zoom: 'Zoom',
+    fit: 'Fit',
+    screenshot: 'Screenshot',
+    fullScreen: 'Full screen',
+    exitFullScreen: 'Exit full screen',
+  },
+  keyboard: { text: 'Text to send', send: 'Send', hide: 'Hide keyboard' },
+  keys: {
+    escape: 'Esc',
+    tab: 'Tab',
+    backspace: 'Backspace',
+    enter: 'Enter',
+    left: 'Left arrow',
+    up: 'Up arrow',
+    down: 'Down arrow',
+    right: 'Right arrow',
+  },
+  details: { serial: 'Serial', address: 'Address', size: 'Screen size' },
+  hints: {
+    press: 'A tap or drag on the picture presses the real panel.',
+    noInput: 'Your touches are not sent to the panel.',
+    zoom: 'Zoom and move the picture with two fingers.',
+    rotate: 'Turn the phone for a larger picture.',
+  },
+  grid: {
+    title: 'Monitor',
+    page: 'Page {{pageNumber}} of {{pageCount}}',
+    previousPage: 'Previous page',
+    nextPage: 'Next page',
+    hidden_one: '{{count}} panel is left out: you have no view right.',
+    hidden_other: '{{count}} panels are left out: you have no view right.',
+    empty: {
+      title: 'No panels to watch',
+      message: 'Go back and choose a group or some panels.',
+    },
+  },
+  settings: {
+    title: 'Monitoring Settings',
+    layout: 'Layout',
+    hint: 'Used when you monitor a group or several panels. Each tile refreshes about once a second; tap one to open it full size.',
+  },
+  layouts: {
+    single: { title: 'Single', caption: 'One panel on each page' },
+    grid4: { title: '2×2 grid', caption: 'Four panels on each page' },
+    grid9: { title: '3×3 grid', caption: 'Nine panels on each page' },
+  },
+};

@@ -1,0 +1,21 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
+
+import { useIsForeground } from '@/lib/useIsForeground';
+import type { ConnectionState, PanelConnection } from '@/monitor/panelConnection';
+
+/** Keeps `connection` open only while its screen is focused and the app is in the foreground. */
+export function useVisibleConnection(connection: PanelConnection, delayMs = 0): ConnectionState {
+  const isFocused = useIsFocused();
+  const isVisible = useIsForeground() && isFocused;
+  const openConnection = useEffectEvent(() => connection.open(delayMs));
+
+  useEffect(() => {
+    if (!isVisible) return;
+    openConnection();
+    return () => connection.close();
+  }, [connection, isVisible]);
+
+  return useStore(connection.store);
+}

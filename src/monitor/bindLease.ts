@@ -1,0 +1,16 @@
+import type { LeaseKeeper } from './leaseKeeper';
+import type { PanelConnection } from './panelConnection';
+
+/**
+ * Ties a lease to a connection. It is acquired when the picture arrives, so a phone that cannot
+ * reach the panel occupies nothing. It lasts through retries, and its end releases any press.
+ */
+export function bindLease(connection: PanelConnection, lease: LeaseKeeper): void {
+  connection.store.subscribe(({ status }) => {
+    if (status === 'live') lease.resume();
+    if (status === 'closed' || status === 'error') lease.suspend();
+  });
+  lease.store.subscribe(({ status }) => {
+    if (status !== 'held') connection.input.release();
+  });
+}
