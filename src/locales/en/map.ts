@@ -1,1 +1,25 @@
-export const map = {};
+export const map = {
+  title: 'Map',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  showAll: 'Show all',
+  inView_one: '1 panel in view',
+  inView_other: '{{count}} panels in view',
+  noneInView: 'No panels here. Move the map or zoom out.',
+  atLocation: '{{count}} panels at this location',
+  unlocated: 'Without a location',
+  unlocatedCount_one: '1 panel has no location',
+  unlocatedCount_other: '{{count}} panels have no location',
+  markerLabel: 'Marker: {{name}}, {{status}}',
+  clusterLabel: 'Marker: {{deviceCount}} panels, {{offlineCount}} offline',
+  empty: {
+    title: 'No panels to show',
+    message: 'Panels that you add, or that are shared with you, appear here at their location.',
+  },
+  location: {
+    title: 'Location',
+    hint: 'Move the map under the pin. A pin overrides the position that the panel reports.',
+    pin: 'Place pin here',
+    unpin: 'Remove pin',
+  },
+};

@@ -1,1 +1,25 @@
-export const map = {};
+export const map = {
+  title: '地图',
+  zoomIn: '放大',
+  zoomOut: '缩小',
+  showAll: '显示全部',
+  inView_one: '视野内有 1 个面板',
+  inView_other: '视野内有 {{count}} 个面板',
+  noneInView: '此区域没有面板，请移动或缩小地图。',
+  atLocation: '此位置有 {{count}} 个面板',
+  unlocated: '没有位置',
+  unlocatedCount_one: '1 个面板没有位置',
+  unlocatedCount_other: '{{count}} 个面板没有位置',
+  markerLabel: '标记：{{name}}，{{status}}',
+  clusterLabel: '标记：{{deviceCount}} 个面板，{{offlineCount}} 个离线',
+  empty: {
+    title: '没有可显示的面板',
+    message: '您添加的面板和他人共享的面板会按位置显示在这里。',
+  },
+  location: {
+    title: '位置',
+    hint: '移动地图，使图钉对准面板所在位置。图钉优先于面板上报的位置。',
+    pin: '在此放置图钉',
+    unpin: '移除图钉',
+  },
+};
