@@ -15,6 +15,10 @@ export const ipv4Schema = asciiInputSchema.regex(z.regexes.ipv4, failWith('ipInv
 /** An IPv4 address or a domain name. */
 export const hostSchema = asciiInputSchema.toLowerCase().refine(isHost, failWith('hostInvalid'));
 
+export const httpsUrlSchema = asciiInputSchema
+  .regex(/^https:\/\/\S+$/i, failWith('httpsUrlInvalid'))
+  .pipe(z.url({ normalize: true, ...failWith('httpsUrlInvalid') }));
+
 export const portSchema = z
   .int(failWith('portInvalid'))
   .min(1, failWith('portInvalid'))

@@ -9,6 +9,8 @@ export const MAX_LENGTH = {
   deviceName: 60,
   notes: 2000,
   groupName: 30,
+  projectName: 80,
+  projectVersion: 32,
 } as const;
 
 const MAX_ASCII_INPUT_LENGTH = 2048;
