@@ -35,5 +35,12 @@ function createAdapters(): BackendAdapters {
   };
 }
 
-export const { api, gateway, profileUpdated, evenMinuteJob, oddMinuteJob, dailyCleanup } =
-  createFunctions(createAdapters, { region, secrets: [senders], memory: '512MiB' });
+export const {
+  api,
+  gateway,
+  alarmCreated,
+  profileUpdated,
+  evenMinuteJob,
+  oddMinuteJob,
+  dailyCleanup,
+} = createFunctions(createAdapters, { region, secrets: [senders], memory: '512MiB' });

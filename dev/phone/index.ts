@@ -5,6 +5,7 @@ import { startApp } from '@/startApp';
 
 import { phoneAdapters } from '../../modules/phone';
 import { connectEmulators } from '../connectEmulators';
+import { createLocalPushChannel } from '../localPushChannel';
 
 startApp({
   ...phoneAdapters,
@@ -12,4 +13,5 @@ startApp({
     ...phoneAdapters.firebaseWiring,
     configureServices: (services) => connectEmulators(services, getDefaultServer().host),
   },
+  pushChannel: createLocalPushChannel(),
 });

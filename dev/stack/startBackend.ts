@@ -5,6 +5,7 @@ import { listen } from '../listen';
 import { createGatewayProxy } from './createGatewayProxy';
 import { onShutdown } from './lifecycle';
 import { assertPortsFree, assertToolsInstalled } from './prerequisites';
+import { startAlarmTrigger } from './startAlarmTrigger';
 import { startEmulators } from './startEmulators';
 
 export const BACKEND_PORTS = pick(PORTS, ['gateway', 'auth', 'firestore', 'functions']);
@@ -26,4 +27,5 @@ export async function startBackend(): Promise<void> {
   await warmUpFunctions();
   const gateway = await listen(createGatewayProxy(), PORTS.gateway);
   onShutdown(gateway.close);
+  startAlarmTrigger();
 }

@@ -4,6 +4,7 @@ import { request, type Agent, type RequestOptions } from 'node:https';
 import { RequestFilteringHttpsAgent } from 'request-filtering-agent';
 
 import type { WebhookSender } from '../src/adapters';
+import { WebhookStatusError } from '../src/messaging/webhookStatusError';
 
 const DEFAULT_TIMEOUT_MS = 8000;
 
@@ -36,10 +37,7 @@ export function createHttpsWebhookSender({
       response.destroy();
 
       const { statusCode = 0 } = response;
-      if (statusCode < 200 || statusCode > 299) {
-        // The path of a webhook URL is a secret, so it stays out of the logs.
-        throw new Error(`The webhook at ${new URL(url).host} returned status ${statusCode}`);
-      }
+      if (statusCode < 200 || statusCode > 299) throw new WebhookStatusError(url, statusCode);
     },
   };
 }

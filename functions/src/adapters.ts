@@ -9,7 +9,7 @@ export interface MailSender {
 }
 
 export interface WebhookSender {
-  /** Makes one POST request with a JSON body. Rejects unless the response status is 2xx. */
+  /** Makes one POST request with a JSON body. A status other than 2xx is a `WebhookStatusError`. */
   postJson(url: string, body: { text: string; alarmId?: string }): Promise<void>;
 }
 

@@ -1,6 +1,6 @@
 import { once } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
-import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -13,6 +13,7 @@ import { createContext } from './context';
 import { createGateway } from './gateway/createGateway';
 import { runDailyCleanup } from './jobs/runDailyCleanup';
 import { runMinuteJob } from './jobs/runMinuteJob';
+import { deliverAlarm } from './messaging/deliverAlarm';
 
 type DeploymentOptions = Pick<GlobalOptions, 'region' | 'secrets' | 'memory'>;
 
@@ -32,6 +33,16 @@ export function createFunctions(createAdapters: () => BackendAdapters, options: 
     gateway: onRequest(options, (request, response) => {
       getGateway()(request, response);
     }),
+    // The timeout equals the lifetime of a claim in `deduplicateRequest`.
+    alarmCreated: onDocumentCreated(
+      {
+        ...options,
+        document: 'alarms/{alarmId}',
+        retry: true,
+        timeoutSeconds: API_TIMEOUT_SECONDS,
+      },
+      ({ params }) => deliverAlarm(getContext(), params.alarmId),
+    ),
     profileUpdated: onDocumentUpdated(
       { ...options, document: 'users/{userId}', retry: true },
       async ({ data, params }) => {

@@ -78,6 +78,11 @@ test('the production entry exports every function', async () => {
   assert.deepEqual(Object.keys((await readManifest()).endpoints).sort(), expectedNames.sort());
 });
 
+test('the platform retries the alarm trigger, as a failed webhook requires', async () => {
+  const { eventTrigger } = (await readManifest()).endpoints.alarmCreated;
+  assert.equal(eventTrigger.retry, true);
+});
+
 test('every declared parameter is packed with a value', async () => {
   const declared = (await readManifest()).params.filter(({ type }) => type !== 'secret');
   assert.deepEqual(declared.map(({ name }) => name).sort(), Object.keys(params).sort());

@@ -4,6 +4,7 @@ import type { DatabaseContext } from '../context';
 import { deleteMatching, writeMatching } from '../database/writeMatching';
 import { deleteOwnedDevices } from '../devices/deleteOwnedDevices';
 import { deleteAllGroups } from '../groups/deleteGroups';
+import { getMessagingLinkRef } from '../messaging/links';
 import { leaveAllShares } from '../shares/leaveAllShares';
 import { deleteAuthUser, type AuthContext } from './authUsers';
 
@@ -39,6 +40,7 @@ async function eraseUserData(context: DatabaseContext, userId: string): Promise<
     removeFromAlarms(context, userId),
     deleteMatching(collections.alarmReads.where('userId', '==', userId)),
     deleteMatching(collections.projects.where('userId', '==', userId)),
+    getMessagingLinkRef(context, userId).delete(),
   ]);
 }
 

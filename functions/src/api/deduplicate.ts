@@ -2,7 +2,7 @@ import type { DocumentReference, Timestamp } from 'firebase-admin/firestore';
 
 import { AppError } from '@/shared/errors';
 
-import { getTimestamp, type MemberContext } from '../context';
+import { getTimestamp, type DatabaseContext } from '../context';
 import { getCollection } from '../database/collections';
 import { retryOnConflict } from '../database/writeConflicts';
 import { hashText } from '../security/hashing';
@@ -22,7 +22,7 @@ interface RequestRecord {
 type RequestRef = DocumentReference<RequestRecord, RequestRecord>;
 
 /** Returns the record of an earlier attempt, or null if this attempt now holds the request. */
-function claimRequest(context: MemberContext, ref: RequestRef): Promise<RequestRecord | null> {
+function claimRequest(context: DatabaseContext, ref: RequestRef): Promise<RequestRecord | null> {
   return retryOnConflict(async () => {
     const snapshot = await ref.get();
     const record = snapshot.data();
@@ -36,7 +36,7 @@ function claimRequest(context: MemberContext, ref: RequestRef): Promise<RequestR
 }
 
 async function executeAndRecord(
-  context: MemberContext,
+  context: DatabaseContext,
   ref: RequestRef,
   execute: () => Promise<unknown>,
 ): Promise<unknown> {
@@ -53,7 +53,7 @@ async function executeAndRecord(
 
 /** Runs `execute` once per caller and `requestKey`. A repeat returns the first successful result. */
 export async function deduplicateRequest(
-  context: MemberContext,
+  context: DatabaseContext & { userId: string },
   requestKey: string,
   execute: () => Promise<unknown>,
 ): Promise<unknown> {

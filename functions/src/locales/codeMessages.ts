@@ -7,6 +7,7 @@ const en = {
     signIn: 'sign in',
     resetPassword: 'reset your password',
     changeIdentifier: 'confirm your new contact details',
+    linkMessaging: 'receive alarms in this chat',
   },
   formatSubject: (action: string) => `Your Panelhand code to ${action}`,
   formatText: (action: string, code: string) =>
@@ -19,6 +20,7 @@ const zh: typeof en = {
     signIn: '登录',
     resetPassword: '重置密码',
     changeIdentifier: '确认新的联系方式',
+    linkMessaging: '在此聊天中接收报警',
   },
   formatSubject: (action) => `Panelhand 验证码：${action}`,
   formatText: (action, code) =>

@@ -44,5 +44,7 @@ export const errors = {
   'self-share': 'This is your own account.',
   'expiry-in-past': 'Choose an end date in the future.',
   'alarm-not-found': 'This alarm no longer exists.',
+  'webhook-failed':
+    'Nothing could be posted to this address. Check that it is complete and reachable from the internet.',
   'group-not-found': 'This group no longer exists.',
 } satisfies Record<ErrorCode, string>;

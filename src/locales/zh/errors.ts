@@ -38,5 +38,6 @@ export const errors = {
   'self-share': '这是您自己的账户。',
   'expiry-in-past': '请选择将来的结束日期。',
   'alarm-not-found': '此报警已不存在。',
+  'webhook-failed': '无法向此地址发送消息，请确认地址完整且可从互联网访问。',
   'group-not-found': '此分组已不存在。',
 };

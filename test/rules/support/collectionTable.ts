@@ -12,6 +12,7 @@ const PRIVATE_COLLECTIONS = [
   'codes',
   'rateLimits',
   'requests',
+  'messagingLinks',
   'groupMemberIndexes',
   'unitControls',
 ];
