@@ -13,7 +13,7 @@ export interface ListRowProps extends Pick<
   'onPress' | 'onLongPress' | 'disabled' | 'aria-label' | 'aria-expanded'
 > {
   title: string;
-  /** For a title that is a sentence, not a name. */
+  /** For a title whose end must not be cut off. */
   wrapsTitle?: boolean;
   subtitle?: ReactNode;
   leading?: ReactNode;

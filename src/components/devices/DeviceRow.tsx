@@ -29,6 +29,8 @@ export const DeviceRow = memo(function DeviceRow({
   return (
     <ListRow
       title={device.name}
+      // The names at one site often differ only at their end.
+      wrapsTitle
       isChecked={isChecked}
       onPress={() => onPress(device.id)}
       onLongPress={onLongPress && (() => onLongPress(device.id))}
