@@ -1,5 +1,5 @@
+import { type Colour, packColour } from './colour';
 import { assertWithinLimit, MAX_DIMENSION } from './limits';
-import { type Colour, packColour } from './pixelReaders';
 import { RfbError } from './rfbError';
 
 /** Holds a ZRLE tile or at least four rows of the widest screen. */

@@ -20,8 +20,13 @@ const SHARED_FLAG = 1;
 type MinorVersion = 3 | 7 | 8;
 type Write = (bytes: Uint8Array) => void;
 
-export interface ServerInit extends VncServerInfo {
+interface ServerInit extends VncServerInfo {
   pixelFormat: PixelFormat;
+}
+
+export interface HandshakeResult extends ServerInit {
+  /** The faster of two exchanges, since a busy thread on either side inflates one. */
+  roundTripMs: number;
 }
 
 /** Runs the exchange from ProtocolVersion to ServerInit (RFC 6143, sections 7.1 to 7.3). */
@@ -29,11 +34,14 @@ export function* performHandshake(
   input: ByteQueue,
   write: Write,
   target: VncTarget,
-): Parser<ServerInit> {
+): Parser<HandshakeResult> {
   const minorVersion = yield* readMinorVersion(input);
   write(new TextEncoder().encode(`${SIGNATURE}003.00${minorVersion}\n`));
 
-  const securityType = chooseSecurityType(yield* readSecurityTypes(input, minorVersion), target);
+  const [securityTypes, firstReplyMs] = yield* measureDuration(
+    readSecurityTypes(input, minorVersion),
+  );
+  const securityType = chooseSecurityType(securityTypes, target);
   if (minorVersion >= 7) write(Uint8Array.of(securityType));
   if (securityType === SECURITY_VNC) {
     yield CHALLENGE_BYTES;
@@ -44,7 +52,14 @@ export function* performHandshake(
   }
 
   write(Uint8Array.of(SHARED_FLAG));
-  return yield* readServerInit(input);
+  const [serverInit, lastReplyMs] = yield* measureDuration(readServerInit(input));
+  return { ...serverInit, roundTripMs: Math.min(firstReplyMs, lastReplyMs) };
+}
+
+function* measureDuration<Result>(parser: Parser<Result>): Parser<[Result, durationMs: number]> {
+  const startTime = performance.now();
+  const result = yield* parser;
+  return [result, performance.now() - startTime];
 }
 
 /** Returns the highest minor version of RFB 3 that both sides support. */

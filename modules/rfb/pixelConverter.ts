@@ -1,10 +1,10 @@
 import type { Frame } from '../../src/platform/vncClient';
+import { packColour } from './colour';
 import { getChannels, hasValidChannels, type PixelFormat, RGBX_FORMAT } from './pixelFormat';
 import {
   convertPixelValue,
   createColourMapReader,
   createTrueColourReader,
-  packColour,
   type PixelLayout,
   type PixelReader,
 } from './pixelReaders';

@@ -1,15 +1,17 @@
+import {
+  convertThreeBytePixels,
+  convertTwoBytePixels,
+  copyBytes,
+  MIN_BULK_PIXELS,
+} from './bulkConversion';
+import { type Colour, OPAQUE } from './colour';
 import type { Channel } from './pixelFormat';
-
-const OPAQUE = 0xff << 24;
-
-/** A frame pixel as a little-endian 32-bit integer, the byte order of every supported CPU. */
-export type Colour = number;
 
 /** Converts pixels of one wire layout to frame colours. */
 export interface PixelReader {
   bytesPerPixel: number;
   readPixel: (bytes: Uint8Array, offset: number) => Colour;
-  /** Converts `count` consecutive pixels to `target[0]` onwards. */
+  /** Converts `count` consecutive pixels to `target[0]` onwards, and may overwrite 3 more. */
   readPixels: (bytes: Uint8Array, offset: number, target: Int32Array, count: number) => void;
 }
 
@@ -18,10 +20,6 @@ export interface PixelLayout {
   byteShifts: number[];
   /** The channels in the frame's byte order. */
   channels: Channel[];
-}
-
-export function packColour(first: number, second: number, third: number): Colour {
-  return first | (second << 8) | (third << 16) | OPAQUE;
 }
 
 /** Converts a true-colour pixel value, scaling each channel to 8 bits by bit replication. */
@@ -52,7 +50,7 @@ export function createTrueColourReader(layout: PixelLayout): PixelReader {
   if (!channelOffsets.includes(-1)) return createByteReader(byteShifts.length, channelOffsets);
   if (byteShifts.length === 1) return createColourMapReader(layout, buildByteTable(layout, 0));
   if (byteShifts.length === 2) return createTwoByteReader(layout);
-  return createGenericReader(byteShifts.length, (bytes, offset) =>
+  return createReader(byteShifts.length, (bytes, offset) =>
     convertPixelValue(readPixelValue(bytes, offset, byteShifts), channels),
   );
 }
@@ -62,7 +60,7 @@ export function createColourMapReader(
   colourMap: Int32Array,
 ): PixelReader {
   if (byteShifts.length > 1) {
-    return createGenericReader(
+    return createReader(
       byteShifts.length,
       (bytes, offset) => colourMap[readPixelValue(bytes, offset, byteShifts) & 0xffff]!,
     );
@@ -79,57 +77,50 @@ export function createColourMapReader(
 /** For layouts in which each channel is one whole byte. */
 function createByteReader(bytesPerPixel: number, channelOffsets: number[]): PixelReader {
   const [first, second, third] = channelOffsets as [number, number, number];
-  const matchesFrame = bytesPerPixel === 4 && first === 0 && second === 1 && third === 2;
+  const readPixel: PixelReader['readPixel'] = (bytes, offset) =>
+    bytes[offset + first]! |
+    (bytes[offset + second]! << 8) |
+    (bytes[offset + third]! << 16) |
+    OPAQUE;
 
-  const reorderPixels: PixelReader['readPixels'] = (bytes, offset, target, count) => {
-    for (let index = 0; index < count; index++, offset += bytesPerPixel) {
-      target[index] =
-        bytes[offset + first]! |
-        (bytes[offset + second]! << 8) |
-        (bytes[offset + third]! << 16) |
-        OPAQUE;
-    }
-  };
-  return {
-    bytesPerPixel,
-    readPixel: (bytes, offset) =>
-      bytes[offset + first]! |
-      (bytes[offset + second]! << 8) |
-      (bytes[offset + third]! << 16) |
-      OPAQUE,
-    readPixels: matchesFrame ? copyPixels : reorderPixels,
-  };
-}
-
-function copyPixels(bytes: Uint8Array, offset: number, target: Int32Array, count: number): void {
-  const source = new Uint8Array(bytes.buffer, bytes.byteOffset + offset, count * 4);
-  new Uint8Array(target.buffer, target.byteOffset).set(source);
+  if (bytesPerPixel === 3 && second === 1) {
+    return createReader(3, readPixel, (bytes, offset, target, count) =>
+      convertThreeBytePixels(bytes, offset, target, count, first === 2),
+    );
+  }
+  if (first === 0 && second === 1 && third === 2) {
+    return createReader(4, readPixel, (bytes, offset, target, count) =>
+      copyBytes(bytes, offset, count * 4, target),
+    );
+  }
+  return createReader(bytesPerPixel, readPixel);
 }
 
 /** Bit replication distributes over OR, so two 256-entry tables replace one of 65,536. */
 function createTwoByteReader(layout: PixelLayout): PixelReader {
   const firstTable = buildByteTable(layout, 0);
   const secondTable = buildByteTable(layout, 1);
-  return {
-    bytesPerPixel: 2,
-    readPixel: (bytes, offset) => firstTable[bytes[offset]!]! | secondTable[bytes[offset + 1]!]!,
-    readPixels(bytes, offset, target, count) {
-      for (let index = 0; index < count; index++, offset += 2) {
-        target[index] = firstTable[bytes[offset]!]! | secondTable[bytes[offset + 1]!]!;
-      }
-    },
-  };
+  return createReader(
+    2,
+    (bytes, offset) => firstTable[bytes[offset]!]! | secondTable[bytes[offset + 1]!]!,
+    (bytes, offset, target, count) =>
+      convertTwoBytePixels(bytes, offset, target, count, firstTable, secondTable),
+  );
 }
 
-/** For rare layouts, at the cost of a call per pixel. */
-function createGenericReader(
+/** Rare layouts have no `convertInBulk`, and cost a call per pixel. */
+function createReader(
   bytesPerPixel: number,
   readPixel: PixelReader['readPixel'],
+  convertInBulk?: PixelReader['readPixels'],
 ): PixelReader {
   return {
     bytesPerPixel,
     readPixel,
     readPixels(bytes, offset, target, count) {
+      if (convertInBulk && count >= MIN_BULK_PIXELS) {
+        return convertInBulk(bytes, offset, target, count);
+      }
       for (let index = 0; index < count; index++, offset += bytesPerPixel) {
         target[index] = readPixel(bytes, offset);
       }

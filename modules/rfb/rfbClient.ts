@@ -9,10 +9,10 @@ import {
   encodeSetEncodings,
   encodeSetPixelFormat,
 } from './clientMessages';
-import { PREFERRED_ENCODINGS } from './decoders';
+import { chooseEncodings } from './decoders';
 import { Emitter } from './emitter';
 import { Framebuffer } from './framebuffer';
-import { performHandshake, type ServerInit } from './handshake';
+import { performHandshake, type HandshakeResult } from './handshake';
 import { createChunkHandler, type Parser } from './parser';
 import { PixelConverter } from './pixelConverter';
 import { choosePixelFormat } from './pixelFormat';
@@ -127,10 +127,10 @@ export class RfbClient implements VncClient {
   }
 
   private *runProtocol(target: VncTarget): Parser {
-    const serverInit = yield* performHandshake(this.input, this.write, target);
+    const handshake = yield* performHandshake(this.input, this.write, target);
     if (this.isClosed) return;
 
-    const session = this.startSession(serverInit);
+    const session = this.startSession(handshake);
     while (!this.isClosed) {
       // A server merges pending requests, so even the reply to a probe consumes the previous one.
       session.requester.requestUpdate();
@@ -138,7 +138,13 @@ export class RfbClient implements VncClient {
     }
   }
 
-  private startSession({ name, width, height, pixelFormat }: ServerInit): Session {
+  private startSession({
+    name,
+    width,
+    height,
+    pixelFormat,
+    roundTripMs,
+  }: HandshakeResult): Session {
     const format = choosePixelFormat(pixelFormat);
     const converter = new PixelConverter(format);
     const framebuffer = new Framebuffer(width, height);
@@ -156,7 +162,7 @@ export class RfbClient implements VncClient {
 
     // Sent even for the native format: servers are tested against viewers that always send it.
     this.write(encodeSetPixelFormat(format));
-    this.write(encodeSetEncodings(PREFERRED_ENCODINGS));
+    this.write(encodeSetEncodings(chooseEncodings(roundTripMs)));
     return session;
   }
 

@@ -1,4 +1,4 @@
-import { packColour } from '../pixelReaders';
+import { packColour } from '../colour';
 import { RfbError } from '../rfbError';
 import type { Decoder, DecoderContext } from './decoder';
 
@@ -62,6 +62,8 @@ export function createHextileDecoder({ input, framebuffer, converter }: DecoderC
   ): void {
     const count = input.readUint8();
     const { bytes } = input;
+    const { pixels, width: stride } = framebuffer;
+    const tileStart = tileY * stride + tileX;
     let { offset } = input;
     let colour = foreground;
     for (let index = 0; index < count; index++) {
@@ -78,7 +80,12 @@ export function createHextileDecoder({ input, framebuffer, converter }: DecoderC
       if (x + width > tileWidth || y + height > tileHeight) {
         throw new RfbError('protocol-violation', 'A Hextile subrectangle exceeds its tile');
       }
-      framebuffer.fill(tileX + x, tileY + y, width, height, colour);
+
+      // Most subrectangles are one pixel or one row, for which the extra call would double the cost.
+      const start = tileStart + y * stride + x;
+      if (size === 0) pixels[start] = colour;
+      else if (height === 1) pixels.fill(colour, start, start + width);
+      else framebuffer.fill(tileX + x, tileY + y, width, height, colour);
     }
     input.offset = offset;
   }

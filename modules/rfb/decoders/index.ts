@@ -8,6 +8,8 @@ import { createRreDecoder } from './rre';
 import { createTightDecoder } from './tight';
 import { createZrleDecoder } from './zrle';
 
+const MAX_LAN_ROUND_TRIP_MS = 15;
+
 export const Encoding = {
   Raw: 0,
   CopyRect: 1,
@@ -20,7 +22,6 @@ export const Encoding = {
   Cursor: -239,
 } as const;
 
-/** In order of preference. */
 export const DECODER_FACTORIES = new Map<number, DecoderFactory>([
   [Encoding.CopyRect, createCopyRectDecoder],
   [Encoding.Zrle, createZrleDecoder],
@@ -32,5 +33,14 @@ export const DECODER_FACTORIES = new Map<number, DecoderFactory>([
   [Encoding.Cursor, createCursorDecoder],
 ]);
 
-/** Lists no JPEG quality level, which keeps Tight lossless. */
-export const PREFERRED_ENCODINGS = [...DECODER_FACTORIES.keys(), Encoding.LastRect];
+/**
+ * Returns the encodings to request, most preferred first. Hextile needs no inflate, which dominates
+ * decoding on Hermes, but sends two to three times the bytes, so it leads only on a local network.
+ * The list has no JPEG quality level, which keeps Tight lossless.
+ */
+export function chooseEncodings(roundTripMs: number): number[] {
+  const { CopyRect, Hextile, Zrle, Tight, Rre, Raw, DesktopSize, Cursor, LastRect } = Encoding;
+  const preferred =
+    roundTripMs <= MAX_LAN_ROUND_TRIP_MS ? [Hextile, Zrle, Tight] : [Zrle, Tight, Hextile];
+  return [CopyRect, ...preferred, Rre, Raw, DesktopSize, Cursor, LastRect];
+}

@@ -1,6 +1,6 @@
+import type { Colour } from '../colour';
 import type { Rectangle } from '../framebuffer';
 import { assertWithinLimit } from '../limits';
-import type { Colour } from '../pixelReaders';
 import { RfbError } from '../rfbError';
 import type { Decoder, DecoderContext } from './decoder';
 

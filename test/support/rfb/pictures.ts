@@ -15,3 +15,16 @@ export function getMaxChannelError({ pixels, order }: Frame, expectedRgba: Uint8
   }
   return maxError;
 }
+
+/** Returns each pixel of `frame` as 0xRRGGBB. */
+export function getColours({ pixels, order }: Frame): number[] {
+  const redOffset = order === 'rgbx' ? 0 : 2;
+  return Array.from({ length: pixels.length / 4 }, (_, index) => {
+    const offset = index * 4;
+    return (
+      (pixels[offset + redOffset]! << 16) |
+      (pixels[offset + 1]! << 8) |
+      pixels[offset + 2 - redOffset]!
+    );
+  });
+}
