@@ -35,7 +35,7 @@ export const DECODER_FACTORIES = new Map<number, DecoderFactory>([
 
 /**
  * Returns the encodings to request, most preferred first. Hextile needs no inflate, which dominates
- * decoding on Hermes, but sends two to three times the bytes, so it leads only on a local network.
+ * decoding on Hermes, but sends several times the bytes, so it leads only on a local network.
  * The list has no JPEG quality level, which keeps Tight lossless.
  */
 export function chooseEncodings(roundTripMs: number): number[] {

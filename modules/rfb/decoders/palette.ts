@@ -24,10 +24,23 @@ export class Palette {
     const { colours, size } = this;
     const { bytes } = source;
     const mask = (1 << bitsPerIndex) - 1;
+    const indicesPerByte = 8 / bitsPerIndex;
+    // Multiplying an index by this repeats it across a byte.
+    const repeatFactor = 0xff / mask;
     let { offset } = source;
+
     for (let row = 0, position = 0; row < rowCount; row++) {
       for (const rowEnd = position + width; position < rowEnd;) {
         const byte = bytes[offset++]!;
+        const runIndex = byte & mask;
+        if (byte === runIndex * repeatFactor && bytes[offset] === byte && runIndex < size) {
+          const runStart = position;
+          position += indicesPerByte;
+          for (; position < rowEnd && bytes[offset] === byte; offset++) position += indicesPerByte;
+          if (position > rowEnd) position = rowEnd;
+          target.fill(colours[runIndex]!, runStart, position);
+          continue;
+        }
         for (let shift = 8 - bitsPerIndex; shift >= 0 && position < rowEnd; shift -= bitsPerIndex) {
           const index = (byte >> shift) & mask;
           if (index >= size) throw this.createIndexError(index);

@@ -57,6 +57,11 @@ test('reads one bit per pixel for a palette of two', async () => {
   ]);
 });
 
+test('a run of equal palette indices stops at the end of its row', async () => {
+  const colours = await decodeTight({ width: 9, height: 2 }, '40 01 01 ff0000 0000ff ffff ff00');
+  assert.deepEqual(colours, [...Array(17).fill(BLUE), RED]);
+});
+
 test('reads one byte per pixel for a larger palette', async () => {
   assert.deepEqual(await decodeTight(SQUARE, '40 01 02 ff0000 00ff00 0000ff 02 01 00 02'), [
     BLUE,
