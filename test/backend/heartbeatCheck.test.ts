@@ -84,7 +84,9 @@ test('a heartbeat between the read and the commit of the check wins', async (t) 
 
 test('one racing heartbeat does not delay the other units of its commit', async (t) => {
   const { context, clock, backend, owner, gateway, ...online } = await createOnlinePanel();
-  for (const _ of range(2)) await gateway.post('heartbeat', await backend.addDevice(owner));
+  for (let count = 0; count < 2; count++) {
+    await gateway.post('heartbeat', await backend.addDevice(owner));
+  }
   clock.advance(91_000);
   runBeforeNextCommit(t, online.sendHeartbeat);
   await markOffline(context, await online.findOverdueUnits());
@@ -121,7 +123,7 @@ test('A3: panels that stop together get one alarm each, in every shard', async (
 
 test('A3: every change of a panel that goes off and on ten times is stored', async () => {
   const { context, clock, findOverdueUnits, sendHeartbeat, readAlarms } = await createOnlinePanel();
-  for (const _ of range(10)) {
+  for (let count = 0; count < 10; count++) {
     clock.advance(91_000);
     await markOffline(context, await findOverdueUnits());
     clock.advance(1000);
