@@ -19,7 +19,10 @@ import { requestConfirmation } from '@/stores/confirmationStore';
 interface Options<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<Input>;
-  /** Receives the normalised values. A rejection becomes the form's `error`. */
+  /**
+   * Receives the normalised values. A rejection becomes the form's `error`. Resolve to false if
+   * nothing was saved for another reason, such as a declined confirmation.
+   */
   onSubmit: (values: Output) => Promise<unknown>;
   /** Asks before the user leaves the screen with unsaved input. */
   confirmDiscard?: boolean;
@@ -52,10 +55,11 @@ export function useValidatedForm<Input extends FieldValues, Output>({
   async function submitValues(values: Output) {
     Keyboard.dismiss();
     isSubmittedRef.current = true;
-    await onSubmit(values).catch((error: unknown) => {
+    const result = await onSubmit(values).catch((error: unknown) => {
       isSubmittedRef.current = false;
       throw error;
     });
+    isSubmittedRef.current = result !== false;
   }
 
   const submission = useAsyncAction(() => form.handleSubmit(submitValues)());
