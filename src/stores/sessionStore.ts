@@ -1,10 +1,18 @@
 import { create } from 'zustand';
 
-import { savedUserId, signOutOfFirebase, watchSessionEnd } from '@/services/auth/session';
+import {
+  deferSessionEnd,
+  savedUserId,
+  signOutOfFirebase,
+  watchSessionEnd,
+} from '@/services/auth/session';
+import { callApi } from '@/services/firebase/callApi';
 import { clearOfflineCache } from '@/services/storage/offlineCache';
 import { AppError } from '@/shared/errors';
 
 import { startUserSubscriptions } from './userSubscriptions';
+
+const DELETION_TIMEOUT_MS = 60_000;
 
 interface SessionState {
   /** Null while signed out. */
@@ -56,4 +64,11 @@ export async function signOut(): Promise<void> {
   await endSession({ hasExpired: false });
   if (userId !== null) await clearOfflineCache(userId);
   await signOutOfFirebase();
+}
+
+export function deleteAccount(password: string): Promise<void> {
+  return deferSessionEnd(async () => {
+    await callApi('deleteAccount', { password }, { timeoutMs: DELETION_TIMEOUT_MS });
+    await signOut();
+  });
 }

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { loadLocalPanels } from './localPanelStore';
 import { loadMonitorConfig } from './monitorConfigStore';
+import { collectPendingLabels } from './pendingLabelStore';
 import { loadPreferences } from './preferenceStore';
 import { loadServer } from './serverStore';
 import { restoreSession } from './sessionStore';
@@ -13,5 +14,6 @@ export const useStartupStore = create(() => ({ isRestored: false }));
 export const restoreSavedState = once(async () => {
   await Promise.all([loadPreferences(), loadServer(), loadLocalPanels(), loadMonitorConfig()]);
   await restoreSession();
+  collectPendingLabels();
   useStartupStore.setState({ isRestored: true });
 });

@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 
 import { PushNotices } from '@/components/messages/PushNotices';
+import { PendingLabelRedirect } from '@/components/shell/PendingLabelRedirect';
+import { ProfileLanguageSync } from '@/components/shell/ProfileLanguageSync';
 import { ServerChecks } from '@/components/shell/ServerChecks';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,6 +12,8 @@ export default function MemberLayout() {
     <>
       <ServerChecks />
       <PushNotices />
+      <ProfileLanguageSync />
+      <PendingLabelRedirect />
       <Stack screenOptions={{ headerShown: false }} />
     </>
   );

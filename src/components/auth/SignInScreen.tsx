@@ -1,47 +1,82 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { StyleSheet, View } from 'react-native';
 
-import { signInWithPassword } from '@/services/auth/signIn';
-import { passwordSchema } from '@/shared/validation/credentials';
-import { identifierSchema } from '@/shared/validation/identifier';
-import { startSession } from '@/stores/sessionStore';
+import { usePendingLabelStore } from '@/stores/pendingLabelStore';
+import { useSessionStore } from '@/stores/sessionStore';
+import { SPACE } from '@/theme/metrics';
 
+import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
-import { FormField } from '../form/FormField';
-import { INPUT_PRESETS } from '../form/inputPresets';
-import { useValidatedForm } from '../form/useValidatedForm';
-import { Logo } from '../Logo';
-import { ScrollPage } from '../page/ScrollPage';
+import { SegmentPicker } from '../SegmentPicker';
+import { ServerSettingsRow } from '../server/ServerSettingsRow';
+import { CodeSignInForm } from './CodeSignInForm';
+import { PasswordSignInForm } from './PasswordSignInForm';
+import { WelcomePage } from './WelcomePage';
 
-const schema = z.object({ identifier: identifierSchema, password: passwordSchema });
+const METHODS = ['password', 'code'] as const;
+
+function SignInMethods({ initialIdentifier }: { initialIdentifier: string }) {
+  const { t } = useTranslation();
+  const [method, setMethod] = useState<(typeof METHODS)[number]>('password');
+  const [identifier, setIdentifier] = useState(initialIdentifier);
+  const SignInForm = method === 'password' ? PasswordSignInForm : CodeSignInForm;
+  return (
+    <>
+      <SegmentPicker
+        label={t('auth.signIn.method')}
+        options={METHODS.map((value) => ({ value, label: t(`auth.signIn.methods.${value}`) }))}
+        value={method}
+        onChange={setMethod}
+      />
+      <SignInForm initialIdentifier={identifier} onChangeIdentifier={setIdentifier} />
+      <View style={styles.links}>
+        <Button
+          variant="text"
+          label={t('auth.signIn.forgotPassword')}
+          onPress={() => router.navigate({ pathname: '/reset-password', params: { identifier } })}
+        />
+        <Button
+          variant="text"
+          label={t('auth.register.title')}
+          onPress={() => router.navigate('/register')}
+        />
+      </View>
+    </>
+  );
+}
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const form = useValidatedForm({
-    schema,
-    defaultValues: { identifier: '', password: '' },
-    onSubmit: async ({ identifier, password }) =>
-      startSession(await signInWithPassword(identifier, password)),
-  });
+  const { identifier = '' } = useLocalSearchParams<{ identifier?: string }>();
+  const hasExpired = useSessionStore((state) => state.hasExpired);
+  const pendingSerial = usePendingLabelStore((state) => state.label?.serial);
   return (
-    <ScrollPage title={t('auth.signIn')} isRoot>
-      <Logo size={56} />
-      <FormField
-        form={form}
-        name="identifier"
-        nextField="password"
-        label={t('auth.identifier')}
-        {...INPUT_PRESETS.identifier}
-      />
-      <FormField
-        form={form}
-        name="password"
-        label={t('auth.password')}
-        {...INPUT_PRESETS.currentPassword}
-      />
-      <ErrorBanner error={form.error} />
-      <Button label={t('auth.signIn')} isBusy={form.isSubmitting} onPress={form.submit} />
-    </ScrollPage>
+    <WelcomePage title={t('auth.signIn.title')}>
+      {hasExpired && <Banner icon="time-outline" title={t('errors.unauthenticated')} />}
+      {pendingSerial !== undefined && (
+        <Banner
+          tone="accent"
+          icon="qr-code-outline"
+          title={t('auth.signIn.toAddPanel', { serial: pendingSerial })}
+        />
+      )}
+      <SignInMethods key={identifier} initialIdentifier={identifier} />
+      <View style={styles.server}>
+        <ServerSettingsRow />
+      </View>
+    </WelcomePage>
   );
 }
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -SPACE.md,
+    marginVertical: -SPACE.sm,
+  },
+  server: { marginTop: 'auto' },
+});

@@ -7,8 +7,14 @@ export const INPUT_PRESETS = {
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   phone: { ...VERBATIM, inputMode: 'tel', autoComplete: 'tel' },
   identifier: { ...VERBATIM, inputMode: 'email', autoComplete: 'username' },
+  personName: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'name' },
   currentPassword: { ...VERBATIM, secureTextEntry: true, autoComplete: 'current-password' },
-  newPassword: { ...VERBATIM, secureTextEntry: true, autoComplete: 'new-password' },
+  newPassword: {
+    ...VERBATIM,
+    secureTextEntry: true,
+    autoComplete: 'new-password',
+    passwordRules: 'minlength: 8; maxlength: 32; required: lower, upper; required: digit;',
+  },
   code: { ...VERBATIM, inputMode: 'numeric', autoComplete: 'one-time-code', isMonospaced: true },
   // The decimal keypad has a comma instead of a dot in many regions.
   address: { ...VERBATIM, inputMode: 'url', autoComplete: 'off', isMonospaced: true },

@@ -8,7 +8,7 @@ import { PageFrame, type PageProps } from './PageFrame';
 import { usePageLayout } from './usePageLayout';
 
 /** Keeps the focused field's error and the button below it above the keyboard. */
-const KEYBOARD_CLEARANCE = 112;
+export const KEYBOARD_CLEARANCE = 112;
 
 /** A page of sections or form fields, 16 dp apart. */
 export function ScrollPage({ children, ...props }: PageProps) {

@@ -1,1 +1,52 @@
-export const auth = { signIn: '登录', identifier: '手机号或邮箱', password: '密码' };
+export const auth = {
+  kinds: { email: '邮箱', phone: '手机号' },
+  labels: {
+    identifier: '手机号或邮箱',
+    email: '邮箱地址',
+    phone: '手机号码',
+    username: '用户名',
+    password: '密码',
+    currentPassword: '当前密码',
+    newPassword: '新密码',
+  },
+  codeHints: {
+    identifier: '手机号码请以国家/地区代码开头，例如 +86。',
+    email: '验证码将发送到此邮箱。',
+    phone: '请以国家/地区代码开头，例如 +86。验证码将通过短信发送。',
+  },
+  usernameHint: '与您共用面板的人会看到此名称。',
+  passwordHint: '8 至 32 个字符，须包含字母和数字。',
+  code: {
+    label: '验证码',
+    send: '发送验证码',
+    sentTo: '6 位验证码已发送至',
+    validity: {
+      email: '{{minutes}} 分钟内有效。如未收到，请查看垃圾邮件。',
+      phone: '{{minutes}} 分钟内有效。',
+    },
+    edit: { email: '修改邮箱', phone: '修改号码' },
+    resend: '重新发送',
+    resendIn: '{{seconds}} 秒后可重发',
+    resent: '已发送新的验证码。',
+  },
+  signIn: {
+    title: '登录',
+    method: '登录方式',
+    methods: { password: '密码', code: '短信验证码' },
+    forgotPassword: '忘记密码？',
+    toAddPanel: '登录后即可添加面板 {{serial}}。',
+  },
+  register: {
+    title: '注册',
+    intro: '您将用此邮箱或手机号登录，他人也通过它与您共享面板。',
+    method: '注册方式',
+    submit: '创建账户',
+    done: '账户已创建，现在可以登录。',
+  },
+  reset: {
+    title: '重置密码',
+    intro: '通过账户的手机号或邮箱获取验证码，然后设置新密码。您的所有手机都将退出登录。',
+    submit: '设置新密码',
+    done: '密码已更改，现在可以登录。',
+  },
+};

@@ -19,11 +19,27 @@ export function signOutOfFirebase(): Promise<void> {
   return signOut(getConnection().auth);
 }
 
+let pendingAccountChange: Promise<unknown> = Promise.resolve();
+
+/** Runs `changeAccount`, which revokes the session's tokens, without ending the session meanwhile. */
+export function deferSessionEnd(changeAccount: () => Promise<void>): Promise<void> {
+  const change = changeAccount();
+  pendingAccountChange = Promise.allSettled([change]);
+  return change;
+}
+
 /** Calls `onEnd` when Firebase Authentication no longer has `userId` signed in. */
 export function watchSessionEnd(userId: string, onEnd: () => void): () => void {
-  return onAuthStateChanged(getConnection().auth, (user) => {
-    if (user?.uid !== userId) onEnd();
+  const { auth } = getConnection();
+  let isWatching = true;
+  const unsubscribe = onAuthStateChanged(auth, async () => {
+    await pendingAccountChange;
+    if (isWatching && auth.currentUser?.uid !== userId) onEnd();
   });
+  return () => {
+    isWatching = false;
+    unsubscribe();
+  };
 }
 
 /** Forces a token refresh, and signs out if the account was revoked, disabled or deleted. */

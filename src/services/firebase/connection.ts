@@ -23,6 +23,9 @@ export function getConnection(): Connection {
 
 /** Starts Firebase for `server` and deletes the previous server's app. Stop all listeners first. */
 export async function openConnection(server: ServerConfig): Promise<void> {
+  // The new app may have the previous one's name, which must be free by then.
+  if (connection) await deleteApp(connection.app);
+
   const { firebaseWiring } = getAdapters();
   const { region, ...options } = server.firebase;
   const app = initializeApp(options, getServerId(server));
@@ -32,10 +35,7 @@ export async function openConnection(server: ServerConfig): Promise<void> {
     functions: getFunctions(app, region),
   };
   firebaseWiring.configureServices?.(services);
-
-  const previousApp = connection?.app;
   connection = { ...services, app, server };
-  if (previousApp) await deleteApp(previousApp);
 }
 
 /** Makes the listeners reconnect now. After an outage, the SDK's backoff can last 60 s. */

@@ -27,6 +27,8 @@ export async function fetchHealth(
   try {
     const response = await fetch(url, { signal: controller.signal, credentials: 'omit' });
     if (response.status >= 500) return { status: 'no-answer' };
+    const isRedirectedToHttp = address.useTls && response.url.startsWith('http:');
+    if (isRedirectedToHttp) return { status: 'not-panelhand' };
     return parseHealth(response, await response.text());
   } catch {
     return { status: 'no-answer' };

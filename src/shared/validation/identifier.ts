@@ -46,3 +46,13 @@ export const identifierSchema = asciiInputSchema
     result.error.issues.forEach((issue) => context.addIssue(issue.message));
     return z.NEVER;
   });
+
+/** The schema for a field that takes one kind of identifier, or either. */
+export const IDENTIFIER_SCHEMAS: Record<
+  IdentifierKind | 'identifier',
+  z.ZodType<string, string>
+> = {
+  email: emailSchema,
+  phone: phoneSchema,
+  identifier: identifierSchema,
+};

@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { ScrollPage } from '@/components/page/ScrollPage';
-
-export default function AccountRoute() {
-  const { t } = useTranslation();
-  return <ScrollPage title={t('common.tabs.account')} isRoot />;
-}
+export { AccountScreen as default } from '@/components/account/AccountScreen';

@@ -1,0 +1,5 @@
+import { ChangeIdentifierScreen } from '@/components/account/ChangeIdentifierScreen';
+
+export default function PhoneRoute() {
+  return <ChangeIdentifierScreen kind="phone" />;
+}

@@ -1,0 +1,1 @@
+export { ServerSettingsScreen as default } from '@/components/server/ServerSettingsScreen';
