@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 const POLL_INTERVAL_MS = 20;
 
 /** Polls `condition` and resolves to its first truthy result. */
-export async function waitUntil(condition, timeoutMs = 30_000) {
+export async function waitUntil<Result>(condition: () => Result, timeoutMs = 30_000) {
   const deadline = performance.now() + timeoutMs;
   while (performance.now() < deadline) {
     const result = await condition();

@@ -4,16 +4,16 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
-  );
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on the PATH. Set CHROMIUM_PATH.');
   return executablePath;
 }
 
 /** Returns Playwright's launch options for the system's Chromium, which resolves only loopback. */
-export function getLaunchOptions(extraArgs = []) {
+export function getLaunchOptions(extraArgs: string[] = []) {
   return {
     executablePath: findChromium(),
     args: [

@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { execa } from 'execa';
+import { execa, type ExecaMethod, type Options, type ResultPromise } from 'execa';
 import pRetry from 'p-retry';
 
 import { LOOPBACK_HOST } from '../../../dev/config';
@@ -23,8 +23,21 @@ const STARTUP_RETRY = { retries: 300, factor: 1, minTimeout: 100 };
 /** TightVNC exits without the `fixed` font, which Debian's xfonts-base installs here. */
 const FONT_DIRECTORY = '/usr/share/fonts/X11/misc';
 
+type VncServerOptions = typeof DEFAULT_OPTIONS;
+
+export interface VncServer extends VncServerOptions {
+  host: string;
+  port: number;
+  display: string;
+  run: ExecaMethod<Pick<Options, 'env'>>;
+  spawn(command: string, args?: string[], options?: Options): ResultPromise;
+  stop(): Promise<string>;
+}
+
+type Launch = VncServer & { passwordFile: string };
+
 const LAUNCHERS = {
-  async TigerVNC(launch) {
+  async TigerVNC(launch: Launch) {
     launch.spawn('Xtigervnc', [
       ...(await prepareXvncArguments(launch)),
       '-SecurityTypes',
@@ -32,11 +45,11 @@ const LAUNCHERS = {
     ]);
   },
 
-  async TightVNC(launch) {
+  async TightVNC(launch: Launch) {
     launch.spawn('Xtightvnc', [...(await prepareXvncArguments(launch)), '-fp', FONT_DIRECTORY]);
   },
 
-  async x11vnc({ spawn, run, display, port, passwordFile, ...options }) {
+  async x11vnc({ spawn, run, display, port, passwordFile, ...options }: Launch) {
     const screen = `${options.width}x${options.height}x${options.depth}`;
     spawn('Xvfb', `${display} -screen 0 ${screen} -nolisten tcp -noreset`.split(' '));
     await pRetry(() => run('xdpyinfo'), STARTUP_RETRY);
@@ -59,13 +72,16 @@ export const VNC_SERVER_NAMES = Object.keys(LAUNCHERS);
  * Starts one of `VNC_SERVER_NAMES` on a free loopback port, with an X display of its own. On that
  * display, `run` executes a program to its end and `spawn` starts one that lives until `stop`.
  */
-export async function startVncServer(serverName, overrides = {}) {
+export async function startVncServer(
+  serverName: keyof typeof LAUNCHERS,
+  overrides: Partial<VncServerOptions> = {},
+) {
   const directory = await mkdtemp(path.join(tmpdir(), 'panelhand-vnc-'));
   const port = await findFreePort();
   const display = `:${port}`;
-  const subprocesses = [];
+  const subprocesses: ResultPromise[] = [];
 
-  const server = {
+  const server: VncServer = {
     ...DEFAULT_OPTIONS,
     ...overrides,
     host: LOOPBACK_HOST,
@@ -98,7 +114,7 @@ export async function startVncServer(serverName, overrides = {}) {
   return server;
 }
 
-async function prepareXvncArguments({ display, port, passwordFile, ...options }) {
+async function prepareXvncArguments({ display, port, passwordFile, ...options }: Launch) {
   await execa('tigervncpasswd', ['-f'], {
     input: `${options.password}\n${options.viewPassword}\n`,
     stdout: { file: passwordFile },
@@ -112,7 +128,7 @@ async function prepareXvncArguments({ display, port, passwordFile, ...options })
 }
 
 /** Authenticates, because TigerVNC locks an address out after five connections that do not. */
-async function checkConnection({ host, port, password }) {
+async function checkConnection({ host, port, password }: VncServer) {
   const client = createRfbClient(openNodeTcp);
   await client.connect({ host, port, password });
   client.close();
