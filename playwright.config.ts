@@ -1,10 +1,12 @@
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { APP_URL, GATEWAY_URL } from './dev/config';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: './test/e2e/support/exportApp.ts',
+  globalSetup: path.join(import.meta.dirname, 'test/e2e/support/exportApp.ts'),
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,
@@ -25,6 +27,7 @@ export default defineConfig({
   },
   webServer: {
     command: 'node --import tsx test/e2e/support/serveBackend.ts',
+    cwd: import.meta.dirname,
     url: `${GATEWAY_URL}/health`,
     reuseExistingServer: true,
     stdout: 'pipe',
