@@ -5,7 +5,7 @@ import type { Parser } from '../parser';
 import { RfbError } from '../rfbError';
 import type { Decoder, DecoderContext } from './decoder';
 import { Palette } from './palette';
-import { createGradientFilter } from './tightGradient';
+import { createGradientRestorer } from './tightGradient';
 
 const STREAM_COUNT = 4;
 const STREAM_INDEX_MASK = 0b0011;
@@ -41,13 +41,23 @@ export function createTightDecoder({ input, framebuffer, converter }: DecoderCon
     };
   }
 
+  function createGradientFilter(width: number): Filter {
+    const differences = createCopyFilter(width);
+    const restoreRows = createGradientRestorer(layout.channels, width);
+    return {
+      rowBytes: differences.rowBytes,
+      readRows(source, target, rowCount) {
+        differences.readRows(source, target, rowCount);
+        restoreRows(target, rowCount);
+      },
+    };
+  }
+
   function* readExplicitFilter(width: number): Parser<Filter> {
     if (input.length < 1) yield 1;
     const filterId = input.readUint8();
     if (filterId === COPY_FILTER) return createCopyFilter(width);
-    if (filterId === GRADIENT_FILTER) {
-      return { rowBytes: width * bytesPerPixel, readRows: createGradientFilter(layout, width) };
-    }
+    if (filterId === GRADIENT_FILTER) return createGradientFilter(width);
     if (filterId !== PALETTE_FILTER) {
       throw new RfbError('protocol-violation', `Invalid Tight filter ${filterId}`);
     }
