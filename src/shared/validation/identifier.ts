@@ -6,6 +6,10 @@ import { asciiInputSchema } from './text';
 
 const MAX_EMAIL_LENGTH = 254;
 const PHONE_CHARACTERS = /^[\d\s+()./\-\u2010-\u2015]+$/;
+/** `Name <address>`, as mail programs copy a contact. */
+const NAMED_ADDRESS = /^[^<>]*<([^<>]+)>$/;
+/** The HTML pattern allows these dots, but Firebase Authentication and mail servers do not. */
+const MISPLACED_DOT = /^\.|\.\.|\.@/;
 
 export type IdentifierKind = 'email' | 'phone';
 
@@ -14,8 +18,9 @@ export function getIdentifierKind(identifier: string): IdentifierKind {
 }
 
 function isEmail(text: string): boolean {
+  if (text.length > MAX_EMAIL_LENGTH || MISPLACED_DOT.test(text)) return false;
   const hasTopLevelDomain = /@.+\.[a-z][a-z\d-]+$/.test(text);
-  return text.length <= MAX_EMAIL_LENGTH && hasTopLevelDomain && z.regexes.html5Email.test(text);
+  return hasTopLevelDomain && z.regexes.html5Email.test(text);
 }
 
 /** Returns the E.164 form of an international number, or '' if it cannot be one. */
@@ -24,17 +29,28 @@ function formatE164(text: string): string {
   return phone?.isPossible() && !phone.ext ? phone.number : '';
 }
 
-export const emailSchema = asciiInputSchema.toLowerCase().refine(isEmail, failWith('emailInvalid'));
+function extractAddress(text: string): string {
+  return text
+    .replace(NAMED_ADDRESS, '$1')
+    .replace(/^(mailto|tel):/i, '')
+    .trim();
+}
 
-export const phoneSchema = asciiInputSchema
+const addressTextSchema = asciiInputSchema.overwrite(extractAddress);
+
+export const emailSchema = addressTextSchema
+  .toLowerCase()
+  .refine(isEmail, failWith('emailInvalid'));
+
+export const phoneSchema = addressTextSchema
   .regex(PHONE_CHARACTERS, failWith('phoneInvalid'))
   .overwrite((text) => text.replace(/^\(?(\+|00)/, '+'))
   .startsWith('+', failWith('phoneCountryCodeMissing'))
   .overwrite(formatE164)
-  .min(1, failWith('phoneInvalid'));
+  .regex(z.regexes.e164, failWith('phoneInvalid'));
 
 /** An e-mail address or a mobile number, typed into one field. */
-export const identifierSchema = asciiInputSchema
+export const identifierSchema = addressTextSchema
   .refine(
     (text) => text.includes('@') || PHONE_CHARACTERS.test(text),
     failWith('identifierInvalid'),

@@ -10,10 +10,17 @@ function isHost(text: string): boolean {
   return (endsInNumber ? z.regexes.ipv4 : z.regexes.hostname).test(text);
 }
 
-export const ipv4Schema = asciiInputSchema.regex(z.regexes.ipv4, failWith('ipInvalid'));
+/** Panels often display `192.168.001.010`, whose octets a socket would read as octal. */
+function removeOctetPadding(text: string): string {
+  return /^\d{1,3}(\.\d{1,3}){3}$/.test(text) ? text.split('.').map(Number).join('.') : text;
+}
+
+const hostTextSchema = asciiInputSchema.overwrite(removeOctetPadding);
+
+export const ipv4Schema = hostTextSchema.regex(z.regexes.ipv4, failWith('ipInvalid'));
 
 /** An IPv4 address or a domain name. */
-export const hostSchema = asciiInputSchema.toLowerCase().refine(isHost, failWith('hostInvalid'));
+export const hostSchema = hostTextSchema.toLowerCase().refine(isHost, failWith('hostInvalid'));
 
 export const httpsUrlSchema = asciiInputSchema
   .regex(/^https:\/\/\S+$/i, failWith('httpsUrlInvalid'))

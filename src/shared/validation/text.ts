@@ -43,7 +43,8 @@ export function createLineSchema(maxLength: number) {
 }
 
 export function createNameSchema(maxLength: number) {
-  return createLineSchema(maxLength).min(1, failWith('required'));
+  const hasVisibleText = (text: string) => normalizeAsciiInput(text) !== '';
+  return createLineSchema(maxLength).refine(hasVisibleText, failWith('required'));
 }
 
 export const usernameSchema = createNameSchema(MAX_LENGTH.username);
