@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { DatabaseContext } from '../context';
+import { endUserControl } from '../control/endUserControl';
 import { deleteMatching, writeMatching } from '../database/writeMatching';
 import { deleteOwnedDevices } from '../devices/deleteOwnedDevices';
 import { deleteAllGroups } from '../groups/deleteGroups';
@@ -31,9 +32,10 @@ async function removeFromAlarms({ collections }: DatabaseContext, userId: string
 
 async function eraseUserData(context: DatabaseContext, userId: string): Promise<void> {
   const { collections } = context;
-  // These come first, since leaving a share writes an activity entry with the user's name.
+  // These come first, since they write activity entries with the user's name.
   await deleteOwnedDevices(context, userId);
   await leaveAllShares(context, userId);
+  await endUserControl(context, userId);
   await Promise.all([
     deleteAllGroups(context, userId),
     anonymizeActivity(context, userId),
