@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { requestConfirmation } from '@/stores/confirmationStore';
+import { useMonitorConfigStore } from '@/stores/monitorConfigStore';
 import { usePreferenceStore } from '@/stores/preferenceStore';
 import { signOut } from '@/stores/sessionStore';
 import { showErrorToast } from '@/stores/toastStore';
@@ -18,6 +19,7 @@ import { ProfileSections } from './ProfileSections';
 function AppSection() {
   const { t } = useTranslation();
   const { appearance, language } = usePreferenceStore();
+  const layout = useMonitorConfigStore((config) => config.layout);
   return (
     <Section title={t('account.sections.app')}>
       <CardRow
@@ -34,7 +36,8 @@ function AppSection() {
       />
       <CardRow
         icon="grid-outline"
-        title={t('account.monitoringSettings')}
+        title={t('monitor.settings.title')}
+        caption={t(`monitor.layouts.${layout}.title`)}
         onPress={() => router.navigate('/monitoring-settings')}
       />
       <ServerSettingsRow />

@@ -1,7 +1,6 @@
 export const account = {
   sections: { signIn: 'Sign-in details', alarms: 'Alarms', app: 'App' },
   messaging: { title: 'Messaging account', linked: 'Linked', notLinked: 'Not linked' },
-  monitoringSettings: 'Monitoring Settings',
   currentValue: 'Current',
   profile: {
     title: 'Profile',

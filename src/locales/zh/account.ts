@@ -1,7 +1,6 @@
 export const account = {
   sections: { signIn: '登录信息', alarms: '报警', app: '应用' },
   messaging: { title: '消息账户', linked: '已绑定', notLinked: '未绑定' },
-  monitoringSettings: '监控设置',
   currentValue: '当前',
   profile: {
     title: '个人资料',

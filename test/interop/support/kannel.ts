@@ -1,23 +1,16 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { execa } from 'execa';
 
 import { LOOPBACK_HOST } from '../../../dev/config';
-import { listen } from '../../../dev/listen';
 import { waitUntil } from '../../support/waitUntil';
+import { findFreePort } from './findFreePort';
 
 const BEARERBOX = '/usr/sbin/bearerbox';
 const SMSBOX = '/usr/sbin/smsbox';
 const FAKE_SMSC = '/usr/lib/kannel/test/fakesmsc';
-
-async function findFreePorts(names) {
-  const listeners = await Promise.all(names.map(() => listen(createServer())));
-  for (const listener of listeners) listener.close();
-  return Object.fromEntries(names.map((name, index) => [name, listeners[index].port]));
-}
 
 function formatConfig(ports) {
   return `group = core
@@ -45,7 +38,8 @@ password = gateway-password
 
 /** Starts Kannel with its fake SMS centre, which prints each message that it is handed. */
 export async function startKannel(registerCleanup) {
-  const ports = await findFreePorts(['admin', 'smsbox', 'smsc', 'sendsms']);
+  const [admin, smsbox, smsc, sendsms] = await Promise.all(Array.from({ length: 4 }, findFreePort));
+  const ports = { admin, smsbox, smsc, sendsms };
   const directory = await mkdtemp(path.join(tmpdir(), 'panelhand-kannel-'));
   registerCleanup(() => rm(directory, { recursive: true }));
   const configPath = path.join(directory, 'kannel.conf');

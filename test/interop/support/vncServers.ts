@@ -1,5 +1,4 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -7,9 +6,9 @@ import { execa, type ExecaMethod, type Options, type ResultPromise } from 'execa
 import pRetry from 'p-retry';
 
 import { LOOPBACK_HOST } from '../../../dev/config';
-import { listen } from '../../../dev/listen';
 import { createRfbClient } from '../../../modules/rfb';
 import { openNodeTcp } from '../../support/openNodeTcp';
+import { findFreePort } from './findFreePort';
 
 const DEFAULT_OPTIONS = {
   width: 800,
@@ -132,10 +131,4 @@ async function checkConnection({ host, port, password }: VncServer) {
   const client = createRfbClient(openNodeTcp);
   await client.connect({ host, port, password });
   client.close();
-}
-
-async function findFreePort() {
-  const listener = await listen(createServer());
-  listener.close();
-  return listener.port;
 }
