@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.lg,
     rowGap: 2,
   },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, maxWidth: '100%' },
 });
