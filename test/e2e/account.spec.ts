@@ -171,7 +171,7 @@ test('team: an owner transfers one panel, deletes the account, and becomes anony
 
   await tapButton(page, 'Delete account');
   await submitForm(page, { 'Current password': owner.password }, 'Continue');
-  await expect(page.getByText('The 2 panels that you own are deleted too')).toBeVisible();
+  await expect(page.getByText('The 2 panels that you own will be deleted too')).toBeVisible();
 
   await tapButton(page, /^Filler/);
   await page.getByRole('radio', { name: 'Shift Lead' }).tap();
@@ -179,7 +179,7 @@ test('team: an owner transfers one panel, deletes the account, and becomes anony
   await tapButton(page.getByRole('dialog'), 'Continue');
   await page.getByRole('checkbox', { name: 'I give up ownership' }).tap();
   await tapButton(page.getByRole('dialog'), 'Transfer');
-  await expect(page.getByText('The panel that you own is deleted too')).toBeVisible();
+  await expect(page.getByText('The panel that you own will be deleted too')).toBeVisible();
 
   await tapButton(page, 'Delete account');
   await tapButton(page.getByRole('dialog'), 'Delete');

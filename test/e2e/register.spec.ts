@@ -104,3 +104,18 @@ test('an account made without a code cannot sign in, and its address can still r
   await expectSignInScreen(page);
   await signIn(page, email, NEW_PASSWORD);
 });
+
+test('two presses in one frame send one request', async ({ openApp }) => {
+  const page = await openApp(undefined, { path: '/register' });
+  const requestBodies = [];
+  page.on('request', (request) => requestBodies.push(request.postData() ?? ''));
+  await getField(page, 'E-mail address').fill(createEmail());
+
+  await page.getByRole('button', { name: 'Send code' }).evaluate((button) => {
+    button.click();
+    button.click();
+  });
+
+  await expect(page.getByRole('timer')).toBeVisible();
+  expect(requestBodies.filter((body) => body.includes('requestCode'))).toHaveLength(1);
+});

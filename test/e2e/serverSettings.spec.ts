@@ -44,7 +44,7 @@ test('a failed Test says why', async ({ backend, openApp }) => {
   await submitForm(page, { Host: `localhost:${PORTS.app}` }, 'Test');
   await expect(page.getByText('Not a Panelhand server')).toBeVisible();
 
-  await page.getByRole('radio', { name: '80 (HTTP)' }).tap();
+  await page.getByRole('radio', { name: '80' }).tap();
   await submitForm(page, { Host: SECOND_HOST }, 'Test');
   await expect(page.getByText('Another project over plain HTTP')).toBeVisible();
 });

@@ -63,6 +63,10 @@ export function DeletionReviewPage({ password }: { password: string }) {
   const count = ownedDevices.length;
 
   const deletion = useAsyncAction(async () => {
+    await deleteAccount(password);
+    showSuccessToast(t('account.deletion.done'));
+  });
+  const confirmation = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title:
         count > 0
@@ -72,9 +76,7 @@ export function DeletionReviewPage({ password }: { password: string }) {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await deleteAccount(password);
-    showSuccessToast(t('account.deletion.done'));
+    if (isConfirmed) await deletion.run();
   });
 
   return (
@@ -100,7 +102,7 @@ export function DeletionReviewPage({ password }: { password: string }) {
             isBusy={deletion.isRunning}
             disabled={!isLoaded}
             requiresServer
-            onPress={deletion.run}
+            onPress={confirmation.run}
           />
         </>
       }

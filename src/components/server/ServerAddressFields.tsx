@@ -54,10 +54,14 @@ export function ServerAddressFields({ form }: { form: ServerForm }) {
         </ThemedText>
         <SegmentPicker
           label={t('server.port')}
-          options={PORT_CHOICES.map((value) => ({ value, label: t(`server.ports.${value}`) }))}
+          options={PORT_CHOICES.map((value) => ({
+            value,
+            label: value === 'custom' ? t('server.custom') : value,
+          }))}
           value={portChoice}
           onChange={(value) => setServerFields(form, { portChoice: value })}
         />
+        {!isCustomPort && <ThemedText variant="caption">{t('server.portHint')}</ThemedText>}
       </View>
       {isCustomPort && (
         <>

@@ -21,7 +21,7 @@ export const account = {
   },
   password: {
     title: 'Change Password',
-    intro: 'This phone stays signed in. Your other phones are signed out.',
+    intro: 'This phone stays signed in. Your other phones will be signed out.',
     forgottenHint: 'If you have forgotten it, sign out and choose “Forgot password?”.',
     done: 'Password changed.',
   },
@@ -50,8 +50,8 @@ export const account = {
     intro: 'Enter your password first. You then see what will be deleted, and can still go back.',
     consequences:
       'Your profile, groups, projects, messages and messaging link are deleted, and you leave every panel shared with you. Your entries in activity logs become anonymous. Local panels stay on this phone.',
-    ownedPanels_one: 'The panel that you own is deleted too',
-    ownedPanels_other: 'The {{count}} panels that you own are deleted too',
+    ownedPanels_one: 'The panel that you own will be deleted too',
+    ownedPanels_other: 'The {{count}} panels that you own will be deleted too',
     transferFirst:
       'Guests lose access, and anyone with the label can add the panel again. To keep one in use, transfer it to a guest first.',
     noPanels: 'You own no panels, so nobody else loses access.',

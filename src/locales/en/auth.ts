@@ -46,7 +46,7 @@ export const auth = {
   reset: {
     title: 'Reset Password',
     intro:
-      'Get a code at the mobile number or e-mail address of your account, then choose a new password. All your phones are signed out.',
+      'Get a code at the mobile number or e-mail address of your account, then choose a new password. All your phones will be signed out.',
     submit: 'Set new password',
     done: 'Password changed. You can sign in now.',
   },
