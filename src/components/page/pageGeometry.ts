@@ -33,7 +33,9 @@ export function getPageGeometry(
   isScrollable: boolean,
 ): PageGeometry {
   const safeWidth = pageWidth - insets.left - insets.right;
-  const contentWidth = Math.min(safeWidth - 2 * GUTTER, MAX_CONTENT_WIDTH);
+  // The content of a fixed page spans the window, so its header does too.
+  const maxWidth = isScrollable ? MAX_CONTENT_WIDTH : Infinity;
+  const contentWidth = Math.min(safeWidth - 2 * GUTTER, maxWidth);
   const margin = (safeWidth - contentWidth) / 2;
   const hasLargeTitle = isScrollable && windowHeight >= MIN_WINDOW_HEIGHT_FOR_LARGE_TITLE;
   return {
