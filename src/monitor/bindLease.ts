@@ -1,5 +1,5 @@
 import type { LeaseKeeper } from './leaseKeeper';
-import type { PanelConnection } from './panelConnection';
+import { isConnectionOpen, type PanelConnection } from './panelConnection';
 
 /**
  * Ties a lease to a connection. It is acquired when the picture arrives, so a phone that cannot
@@ -8,7 +8,7 @@ import type { PanelConnection } from './panelConnection';
 export function bindLease(connection: PanelConnection, lease: LeaseKeeper): void {
   connection.store.subscribe(({ status }) => {
     if (status === 'live') lease.resume();
-    if (status === 'closed' || status === 'error') lease.suspend();
+    if (!isConnectionOpen(status)) lease.suspend();
   });
   lease.store.subscribe(({ status }) => {
     if (status !== 'held') connection.input.release();

@@ -1,23 +1,28 @@
 import { createWatchdog } from './watchdog';
 
-const PROBE_INTERVAL_MS = 1000;
-const STALE_AFTER_MS = 4000;
+const KEEP_ALIVE_INTERVAL_MS = 1000;
+/** Longer than the update interval of a grid tile, which then needs no probes. */
+const PROBE_AFTER_MS = 1250;
+const STALE_AFTER_MS = 4250;
 const TIMEOUT_AFTER_MS = 8000;
 
 interface LivenessCallbacks {
   sendProbe(): void;
+  isPressHeld(): boolean;
   onStale(): void;
   onTimeout(): void;
 }
 
 /**
- * A still screen and a dead link both send nothing, so the panel is probed every second. The probes
- * also keep a long press alive: a panel releases the input of a viewer that is silent for 5 s.
+ * A still screen and a dead link both send nothing, so a silent panel is probed. Probes also keep a
+ * long press alive: a panel releases the input of a viewer that is silent for 5 s.
  */
-export function startLivenessMonitor({ sendProbe, onStale, onTimeout }: LivenessCallbacks) {
+export function startLivenessMonitor(callbacks: LivenessCallbacks) {
+  const { sendProbe, isPressHeld, onStale, onTimeout } = callbacks;
   let lastResponseAt = performance.now();
-  const probeTimer = setInterval(sendProbe, PROBE_INTERVAL_MS);
+  const keepAliveTimer = setInterval(() => isPressHeld() && sendProbe(), KEEP_ALIVE_INTERVAL_MS);
   const watchdog = createWatchdog([
+    { delayMs: PROBE_AFTER_MS, callback: sendProbe },
     { delayMs: STALE_AFTER_MS, callback: onStale },
     { delayMs: TIMEOUT_AFTER_MS, callback: onTimeout },
   ]);
@@ -31,7 +36,7 @@ export function startLivenessMonitor({ sendProbe, onStale, onTimeout }: Liveness
     /** Reads the clock, so it is right even if the timers run late. */
     isFresh: () => performance.now() - lastResponseAt < STALE_AFTER_MS,
     stop() {
-      clearInterval(probeTimer);
+      clearInterval(keepAliveTimer);
       watchdog.stop();
     },
   };

@@ -48,6 +48,10 @@ export interface ConnectionOptions {
   updateIntervalMs: number;
 }
 
+export function isConnectionOpen(status: ConnectionState['status']): boolean {
+  return status !== 'closed' && status !== 'error';
+}
+
 /** The live view of one panel: connects, detects a stale picture, and retries after a drop. */
 export class PanelConnection {
   readonly store = createStore<ConnectionState>(() => ({
@@ -121,6 +125,7 @@ export class PanelConnection {
   private attachClient(client: VncClient, panel: ConnectedPanel): void {
     const liveness = startLivenessMonitor({
       sendProbe: () => client.sendProbe(),
+      isPressHeld: () => this.input.isPressed(),
       onStale: () => this.handleStale(),
       onTimeout: () => this.handleFailure({ reason: 'connectionLost' }),
     });

@@ -39,6 +39,10 @@ export class PanelInput implements PointerTarget {
     return !!this.permit?.isValid() && this.channel.isReady() && !this.store.getState().isLocked;
   }
 
+  isPressed(): boolean {
+    return this.pressedPoint !== null;
+  }
+
   setLocked(isLocked: boolean): void {
     if (isLocked) this.release();
     this.store.setState({ isLocked });

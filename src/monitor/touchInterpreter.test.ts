@@ -117,6 +117,15 @@ test('a finger that landed while input was locked presses nothing after the unlo
   assert.deepEqual(panel.messages, []);
 });
 
+test('the second tap of a double tap on a button that has disappeared presses nothing', async (t) => {
+  const { touches, panel, advanceTime } = await createStage(t);
+  touches.ignoreDoubleTap();
+  await advanceTime(200);
+  touches.update([FINGER]);
+  touches.finish();
+  assert.deepEqual(panel.messages, []);
+});
+
 test('one finger pans a zoomed picture while input is locked', async (t) => {
   const { touches, input, viewport } = await createStage(t);
   viewport.setState({ zoom: 2 });

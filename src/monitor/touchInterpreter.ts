@@ -2,6 +2,7 @@ import { getFramePoint, transformViewport, type Point, type Viewport } from './v
 
 /** The second finger of a pinch lands within this time, so a pinch presses nothing. */
 export const PRESS_DELAY_MS = 80;
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 export interface Finger extends Point {
   id: number | string;
@@ -40,6 +41,7 @@ export class TouchInterpreter {
   private readonly viewport: ViewportStore;
   private phase: Phase = { name: 'idle' };
   private fingers: Finger[] = [];
+  private earliestPressAt = 0;
 
   constructor(pointer: PointerTarget, viewport: ViewportStore) {
     this.pointer = pointer;
@@ -78,9 +80,15 @@ export class TouchInterpreter {
     this.abortPress();
   }
 
+  /** Call this when the picture takes the place of a button that the user has just tapped. */
+  ignoreDoubleTap(): void {
+    this.earliestPressAt = performance.now() + DOUBLE_TAP_INTERVAL_MS;
+  }
+
   private beginTouch(finger: Finger): void {
     const framePoint = getFramePoint(this.viewport.getState(), finger);
-    if (!framePoint || !this.pointer.isEnabled()) return this.abortPress();
+    const canPress = this.pointer.isEnabled() && performance.now() >= this.earliestPressAt;
+    if (!framePoint || !canPress) return this.abortPress();
     const timer = setTimeout(() => this.commitPress(), PRESS_DELAY_MS);
     this.phase = { name: 'pending', framePoint, timer };
   }

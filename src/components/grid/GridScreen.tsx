@@ -14,8 +14,8 @@ import { IconButton } from '../IconButton';
 import { LoadingView } from '../LoadingView';
 import { KeepAwake } from '../monitor/KeepAwake';
 import { FixedPage } from '../page/FixedPage';
+import { GridPage } from './GridPage';
 import { GridPager } from './GridPager';
-import { TileGrid } from './TileGrid';
 import { useGridPanels } from './useGridPanels';
 
 export function GridScreen() {
@@ -70,7 +70,11 @@ export function GridScreen() {
             title={t('monitor.grid.hidden', { count: hiddenCount })}
           />
         )}
-        {items.length > 0 ? <TileGrid panels={items} layout={layout} /> : emptyView}
+        {items.length > 0 ? (
+          <GridPage panels={items} layout={layout} showsList={isPortrait} />
+        ) : (
+          emptyView
+        )}
         {isPortrait && pager}
       </SafeAreaView>
     </FixedPage>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TILE_UPDATE_INTERVAL_MS } from '@/monitor/gridLayout';
-import type { Size } from '@/monitor/viewport';
 import { createConnection } from '@/services/monitor/createConnection';
 import { SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/styles';
@@ -34,7 +33,6 @@ export function GridTile({ panel, delayMs, isWide }: Props) {
   const [connection] = useState(() =>
     createConnection(panel.createSource(), { updateIntervalMs: TILE_UPDATE_INTERVAL_MS }),
   );
-  const [{ width, height }, setPictureSize] = useState<Size>({ width: 0, height: 0 });
   const state = useVisibleConnection(connection, delayMs);
   const image = useLiveImage(connection);
   const { label, tone } = getConnectionStatus(state, t);
@@ -45,14 +43,8 @@ export function GridTile({ panel, delayMs, isWide }: Props) {
       onPress={() => router.navigate(panel.monitorHref)}
       style={styles.tile}
     >
-      <View
-        aria-hidden
-        style={styles.picture}
-        onLayout={({ nativeEvent }) => setPictureSize(nativeEvent.layout)}
-      >
-        {state.frameSize && state.status !== 'closed' && (
-          <PanelPicture image={image} bounds={{ x: 0, y: 0, width, height }} />
-        )}
+      <View aria-hidden style={styles.picture}>
+        {state.frameSize && state.status !== 'closed' && <PanelPicture image={image} />}
         <PictureOverlay status={state.status} />
       </View>
       <View style={[styles.caption, isWide && styles.wideCaption]}>

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   getTileDelayMs,
@@ -12,37 +11,27 @@ import type { Size } from '@/monitor/viewport';
 import { GridTile } from './GridTile';
 import type { GridPanel } from './useGridPanels';
 
-/** Fits one page of tiles into the available space, so that every connected tile is visible. */
-export function TileGrid({ panels, layout }: { panels: GridPanel[]; layout: MonitorLayout }) {
+interface Props {
+  panels: GridPanel[];
+  layout: MonitorLayout;
+  area: Size;
+}
+
+/** Fits one page of tiles into `area`, so that every connected tile is visible. */
+export function TileGrid({ panels, layout, area }: Props) {
   const { fontScale } = useWindowDimensions();
-  const [area, setArea] = useState<Size | null>(null);
-  const geometry = area && getTileGeometry(area, layout, fontScale);
-
-  // A screen that another one covers can be measured as empty.
-  function handleLayout({ nativeEvent: { layout: size } }: LayoutChangeEvent) {
-    if (size.width > 0) setArea(size);
-  }
-
+  const { gridWidth, tileSize, isWide } = getTileGeometry(area, layout, fontScale);
   return (
-    <View style={styles.area} onLayout={handleLayout}>
-      {geometry && (
-        <View style={[styles.grid, { width: geometry.gridWidth }]}>
-          {panels.map((panel, index) => (
-            <View key={panel.key} style={geometry.tileSize}>
-              <GridTile
-                panel={panel}
-                delayMs={getTileDelayMs(index, panels.length)}
-                isWide={geometry.isWide}
-              />
-            </View>
-          ))}
+    <View style={[styles.grid, { width: gridWidth }]}>
+      {panels.map((panel, index) => (
+        <View key={panel.key} style={tileSize}>
+          <GridTile panel={panel} delayMs={getTileDelayMs(index, panels.length)} isWide={isWide} />
         </View>
-      )}
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', overflow: 'hidden' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  grid: { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
 });

@@ -2,7 +2,7 @@ import { partition, sortBy } from 'es-toolkit';
 import { useLocalSearchParams, type Href } from 'expo-router';
 
 import type { FleetDevice } from '@/fleet/fleetDevice';
-import type { LocalDevice } from '@/lan/localDevice';
+import { formatLocalAddress, type LocalDevice } from '@/lan/localDevice';
 import { getNaturalSortKey } from '@/lib/textKeys';
 import type { PanelSource } from '@/monitor/panelConnection';
 import { createCloudSource } from '@/services/monitor/createCloudSource';
@@ -16,6 +16,8 @@ export interface GridPanel {
   /** Changes when the tile must connect to something else. */
   key: string;
   name: string;
+  /** The serial of a cloud panel, or the address of a local one. */
+  identifier: string;
   monitorHref: Href;
   createSource(): PanelSource;
 }
@@ -24,13 +26,25 @@ type GridParams = { deviceIds?: string; groupId?: string; localIds?: string };
 
 function convertDevice({ id, name, serial }: FleetDevice): GridPanel {
   const createSource = () => createCloudSource({ deviceId: id, serial });
-  return { key: `${id}:${serial}`, name, monitorHref: `/devices/${id}/monitor`, createSource };
+  return {
+    key: `${id}:${serial}`,
+    name,
+    identifier: serial,
+    monitorHref: `/devices/${id}/monitor`,
+    createSource,
+  };
 }
 
 function convertLocalPanel(panel: LocalDevice): GridPanel {
   const { id, name } = panel;
   const createSource = () => createLocalSource(panel);
-  return { key: id, name, monitorHref: `/local-panels/${id}/monitor`, createSource };
+  return {
+    key: id,
+    name,
+    identifier: formatLocalAddress(panel),
+    monitorHref: `/local-panels/${id}/monitor`,
+    createSource,
+  };
 }
 
 /** Returns the panels that the route's parameters select and the user may watch, sorted by name. */

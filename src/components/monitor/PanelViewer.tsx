@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { isConnectionOpen } from '@/monitor/panelConnection';
+
 import { IconButton } from '../IconButton';
 import { FixedPage } from '../page/FixedPage';
 import { createStageController, DEFAULT_FRAME_SIZE } from './createStageController';
@@ -13,12 +15,11 @@ import { FullScreenFrame } from './FullScreenFrame';
 import { KeepAwake } from './KeepAwake';
 import { KeyboardBar } from './KeyboardBar';
 import { PanelStage } from './PanelStage';
-import { ToolRow } from './ToolRow';
 import { useLiveImage } from './useLiveImage';
 import { useViewerNotices, type NoticeOptions } from './useViewerNotices';
 import { useInputTools, usePictureTools } from './useViewerTools';
 import { useVisibleConnection } from './useVisibleConnection';
-import type { ViewerStatus, ViewerTool } from './viewerContent';
+import type { ViewerStatus } from './viewerContent';
 import { ViewerDeck } from './ViewerDeck';
 import { ViewerDetails } from './ViewerDetails';
 
@@ -39,22 +40,36 @@ export function PanelViewer({ title, serial, controlStatus, ...noticeOptions }: 
   const state = useVisibleConnection(connection);
   const image = useLiveImage(connection);
   const { allNotices, warningTitle } = useViewerNotices(noticeOptions);
-  const pictureTools = usePictureTools(connection, controller, image);
-  const input = useInputTools(connection, hasControl ?? false);
+  const pictureTools = usePictureTools(controller, image);
+  const input = useInputTools(connection, controller, hasControl ?? false);
 
   const isPortrait = window.height >= window.width;
-  const isOpen = state.status !== 'closed' && state.status !== 'error';
+  const isOpen = isConnectionOpen(state.status);
   const { width, height } = state.frameSize ?? DEFAULT_FRAME_SIZE;
   const stageProps = { controller, image, state };
   const tools = hasControl === undefined ? pictureTools : [...input.tools, ...pictureTools];
-  const fullScreenTool: ViewerTool = {
-    icon: 'expand-outline',
-    label: t('monitor.tools.fullScreen'),
-    disabled: state.frameSize === null,
-    onPress: () => setIsFullScreen(true),
-  };
   const occupancyLabel = controlStatus?.tone === 'warning' ? controlStatus.label : undefined;
   const showsControl = !!occupancyLabel || state.status === 'live';
+
+  function enterFullScreen() {
+    controller.ignoreDoubleTap();
+    setIsFullScreen(true);
+  }
+
+  const headerActions = isOpen && (
+    <>
+      <IconButton
+        icon="unlink-outline"
+        label={t('monitor.disconnect')}
+        onPress={() => connection.close()}
+      />
+      <IconButton
+        icon="expand-outline"
+        label={t('monitor.tools.fullScreen')}
+        onPress={enterFullScreen}
+      />
+    </>
+  );
 
   return (
     <>
@@ -72,18 +87,7 @@ export function PanelViewer({ title, serial, controlStatus, ...noticeOptions }: 
         </FullScreenFrame>
       ) : (
         // The header's offline banner would move the picture under the user's finger.
-        <FixedPage
-          title={title}
-          worksOffline
-          actions={
-            <IconButton
-              icon="unlink-outline"
-              label={t('monitor.disconnect')}
-              disabled={!isOpen}
-              onPress={() => connection.close()}
-            />
-          }
-        >
+        <FixedPage title={title} worksOffline actions={headerActions}>
           <SafeAreaView
             edges={['left', 'right', 'bottom']}
             style={[styles.fill, !isPortrait && styles.horizontal]}
@@ -98,10 +102,10 @@ export function PanelViewer({ title, serial, controlStatus, ...noticeOptions }: 
             />
             <ViewerDeck
               statuses={compact([getConnectionStatus(state, t), showsControl && controlStatus])}
+              tools={isOpen && state.frameSize ? tools : null}
               notices={allNotices}
               style={isPortrait ? styles.fill : styles.sideDeck}
             >
-              <ToolRow tools={[...tools, fullScreenTool]} />
               <ViewerDetails
                 state={state}
                 serial={serial}

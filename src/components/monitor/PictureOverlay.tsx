@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ConnectionState } from '@/monitor/panelConnection';
 import { COLOR_SCHEMES } from '@/theme/colorSchemes';
-import { SPACE } from '@/theme/metrics';
+import { CORNER, SPACE } from '@/theme/metrics';
 import { ColorSchemeContext } from '@/theme/styles';
 
 import { Icon, type IconName } from '../Icon';
@@ -54,5 +54,12 @@ const styles = StyleSheet.create({
     backgroundColor: PICTURE_SCRIM_COLOR,
     pointerEvents: 'none',
   },
-  label: { textAlign: 'center' },
+  label: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: CORNER.md,
+    overflow: 'hidden',
+    backgroundColor: COLOR_SCHEMES.dark.chrome,
+    textAlign: 'center',
+  },
 });

@@ -42,7 +42,7 @@ const useStyles = defineStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.xs,
     minWidth: MIN_TARGET_SIZE,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: 2,
     paddingVertical: SPACE.sm,
     borderRadius: CORNER.sm,
   },

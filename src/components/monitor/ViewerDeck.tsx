@@ -5,17 +5,19 @@ import { GUTTER, MAX_CONTENT_WIDTH, SPACE } from '@/theme/metrics';
 
 import { StatusLabel } from '../StatusLabel';
 import { NoticeCard } from './NoticeCard';
-import type { ViewerNotice, ViewerStatus } from './viewerContent';
+import { ToolRow } from './ToolRow';
+import type { ViewerNotice, ViewerStatus, ViewerTool } from './viewerContent';
 
 interface Props {
   statuses: ViewerStatus[];
+  tools: ViewerTool[] | null;
   notices: ViewerNotice[];
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Everything beside the picture. It scrolls on its own, so that no notice ever moves the picture. */
-export function ViewerDeck({ statuses, notices, style, children }: Props) {
+export function ViewerDeck({ statuses, tools, notices, style, children }: Props) {
   return (
     <ScrollView
       style={style}
@@ -27,6 +29,7 @@ export function ViewerDeck({ statuses, notices, style, children }: Props) {
           <StatusLabel key={index} {...status} />
         ))}
       </View>
+      {tools && <ToolRow tools={tools} />}
       {notices.map((notice, index) => (
         <NoticeCard key={index} {...notice} />
       ))}

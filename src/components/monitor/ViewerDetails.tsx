@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ConnectionState } from '@/monitor/panelConnection';
+import { isConnectionOpen, type ConnectionState } from '@/monitor/panelConnection';
 import { SPACE } from '@/theme/metrics';
 
 import { Card } from '../Card';
@@ -25,13 +25,13 @@ interface Props {
 }
 
 export function ViewerDetails({
-  state: { panel, frameSize },
+  state: { status, panel, frameSize },
   serial,
   isInputEnabled,
   isPortrait,
 }: Props) {
   const { t } = useTranslation();
-  if (!panel || !frameSize) return null;
+  if (!panel || !frameSize || !isConnectionOpen(status)) return null;
   const hints = compact([
     isInputEnabled ? 'press' : 'noInput',
     'zoom',

@@ -43,6 +43,7 @@ export function createStageController(pointer: PointerTarget) {
     viewportStore,
     responderHandlers,
     cancelTouch: () => interpreter.cancel(),
+    ignoreDoubleTap: () => interpreter.ignoreDoubleTap(),
     /** Releases any press first, since another pixel is then under the finger. */
     changeViewport(changes: Partial<Viewport>) {
       interpreter.abortPress();

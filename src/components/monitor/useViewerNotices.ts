@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { triggerHaptic } from '@/lib/triggerHaptic';
-import type { PanelConnection } from '@/monitor/panelConnection';
+import { isConnectionOpen, type PanelConnection } from '@/monitor/panelConnection';
 
 import { getConnectionNotice } from './describeConnection';
 import type { ViewerNotice } from './viewerContent';
@@ -29,7 +29,7 @@ export function useViewerNotices({
   const state = useStore(connection.store);
   const isReleaseUncertain = useStore(connection.input.store, (input) => input.isReleaseUncertain);
   const { status, panel, frameSize } = state;
-  const isOpen = frameSize !== null && status !== 'closed' && status !== 'error';
+  const isOpen = frameSize !== null && isConnectionOpen(status);
 
   const releaseWarning: ViewerNotice = {
     banner: {

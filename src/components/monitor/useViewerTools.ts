@@ -23,30 +23,30 @@ async function shareScreenshot(liveImage: LiveImage): Promise<void> {
 }
 
 export function usePictureTools(
-  connection: PanelConnection,
   { viewportStore, changeViewport }: StageController,
   image: LiveImage,
 ): ViewerTool[] {
   const { t } = useTranslation();
   const isZoomed = useStore(viewportStore, ({ zoom }) => zoom > 1);
-  const disabled = useStore(connection.store, ({ frameSize }) => frameSize === null);
   return [
     {
       icon: isZoomed ? 'scan-outline' : 'search-outline',
       label: t(isZoomed ? 'monitor.tools.fit' : 'monitor.tools.zoom'),
-      disabled,
       onPress: () => changeViewport({ zoom: isZoomed ? 1 : BUTTON_ZOOM }),
     },
     {
       icon: 'camera-outline',
       label: t('monitor.tools.screenshot'),
-      disabled,
       onPress: () => shareScreenshot(image).catch(showErrorToast),
     },
   ];
 }
 
-export function useInputTools({ input, store }: PanelConnection, hasControl: boolean) {
+export function useInputTools(
+  { input, store }: PanelConnection,
+  controller: StageController,
+  hasControl: boolean,
+) {
   const { t } = useTranslation();
   const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
   const isLocked = useStore(input.store, (state) => state.isLocked);
@@ -59,6 +59,11 @@ export function useInputTools({ input, store }: PanelConnection, hasControl: boo
   function toggleLock() {
     triggerHaptic('toggle');
     input.setLocked(!isLocked);
+  }
+
+  function closeKeyboard() {
+    controller.ignoreDoubleTap();
+    setIsKeyboardOpen(false);
   }
 
   const tools: ViewerTool[] = [
@@ -77,5 +82,5 @@ export function useInputTools({ input, store }: PanelConnection, hasControl: boo
       onPress: () => setIsKeyboardOpen(!isKeyboardOpen),
     },
   ];
-  return { tools, isInputEnabled, isKeyboardOpen, closeKeyboard: () => setIsKeyboardOpen(false) };
+  return { tools, isInputEnabled, isKeyboardOpen, closeKeyboard };
 }

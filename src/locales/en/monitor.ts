@@ -1,6 +1,6 @@
 export const monitor = {
   picture: 'Panel screen',
-  noPicture: 'No picture yet',
+  noPicture: 'No picture',
   pictureOutdated: 'This picture may be out of date',
   connect: 'Connect',
   disconnect: 'Disconnect',
