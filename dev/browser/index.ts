@@ -9,5 +9,8 @@ import zxingUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 // expo-camera's QR decoder would otherwise load its WebAssembly from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => zxingUrl } });
 
+// A phone passes a pinch to the app, where a browser would zoom the page.
+document.documentElement.style.touchAction = 'pan-x pan-y';
+
 // Skia reads CanvasKit at import, so the app is imported only after it has loaded.
 void LoadSkiaWeb({ locateFile: () => canvasKitUrl }).then(() => import('./main'));
