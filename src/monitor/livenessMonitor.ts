@@ -20,7 +20,12 @@ interface LivenessCallbacks {
 export function startLivenessMonitor(callbacks: LivenessCallbacks) {
   const { sendProbe, isPressHeld, onStale, onTimeout } = callbacks;
   let lastResponseAt = performance.now();
-  const keepAliveTimer = setInterval(() => isPressHeld() && sendProbe(), KEEP_ALIVE_INTERVAL_MS);
+  // Reads the clock, so it is right even if the timers run late.
+  const isFresh = () => performance.now() - lastResponseAt < STALE_AFTER_MS;
+
+  const keepAliveTimer = setInterval(() => {
+    if (isPressHeld() || !isFresh()) sendProbe();
+  }, KEEP_ALIVE_INTERVAL_MS);
   const watchdog = createWatchdog([
     { delayMs: PROBE_AFTER_MS, callback: sendProbe },
     { delayMs: STALE_AFTER_MS, callback: onStale },
@@ -33,8 +38,7 @@ export function startLivenessMonitor(callbacks: LivenessCallbacks) {
       lastResponseAt = performance.now();
       watchdog.restart();
     },
-    /** Reads the clock, so it is right even if the timers run late. */
-    isFresh: () => performance.now() - lastResponseAt < STALE_AFTER_MS,
+    isFresh,
     stop() {
       clearInterval(keepAliveTimer);
       watchdog.stop();

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -11,6 +12,13 @@ import { BACKDROP_COLOR } from './frameImage';
 import { PanelPicture } from './PanelPicture';
 import { PictureOverlay } from './PictureOverlay';
 import type { LiveImage } from './useLiveImage';
+
+/** A screen reader's double tap would otherwise press whatever is at the centre of the picture. */
+const IGNORE_ACTIVATION = {
+  accessibilityActions: [{ name: 'activate' }],
+  onAccessibilityAction: noop,
+  onAccessibilityTap: noop,
+};
 
 interface Props {
   controller: StageController;
@@ -46,6 +54,7 @@ export function PanelStage({ controller, image, state, style }: Props) {
         aria-label={t('monitor.picture')}
         style={StyleSheet.absoluteFill}
         onLayout={({ nativeEvent: { layout } }) => changeViewport({ stage: layout })}
+        {...IGNORE_ACTIVATION}
         {...responderHandlers}
       >
         <PanelPicture image={image} bounds={bounds} />
