@@ -6,6 +6,7 @@ import { httpsCallable } from 'firebase/functions';
 import { v5 as uuidV5 } from 'uuid';
 
 import type { FirebaseServices } from '@/platform/firebaseWiring';
+import { getApiErrorDetails } from '@/services/firebase/convertError';
 import type { ApiRequest, OperationInput, OperationOutput } from '@/shared/api/operations';
 import type { Project } from '@/shared/documents/project';
 
@@ -20,8 +21,9 @@ export async function signIn(
 ): Promise<string> {
   const callApi = httpsCallable<ApiRequest<SignIn>, OperationOutput<SignIn>>(functions, 'api');
   const request = { operation: 'signInWithPassword', input, requestId: randomUUID() } as const;
-  const { data } = await callApi(request).catch((cause: Error) => {
-    throw new Error(`Cannot sign in as ${input.identifier}: ${cause.message}`, { cause });
+  const { data } = await callApi(request).catch((cause: unknown) => {
+    const reason = getApiErrorDetails(cause)?.code.replaceAll('-', ' ') ?? 'no valid response';
+    throw new Error(`Cannot sign in as ${input.identifier}: ${reason}`, { cause });
   });
   return (await signInWithCustomToken(auth, data.customToken)).user.uid;
 }
