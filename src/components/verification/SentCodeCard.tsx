@@ -39,7 +39,7 @@ function ResendButton({
 export function SentCodeCard({ sentCode, onResend }: Props) {
   const { t } = useTranslation();
   const { request, resendAt } = sentCode;
-  const kind = getIdentifierKind(request.identifier);
+  const kind = request.isWebhook ? 'webhook' : getIdentifierKind(request.identifier);
   const resending = useAsyncAction(async () => {
     await sentCode.resend();
     onResend();

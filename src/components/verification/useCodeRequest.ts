@@ -5,8 +5,9 @@ import { RESEND_COOLDOWN_SECONDS } from '@/shared/api/accountOperations';
 import { hasErrorCode } from '@/shared/errors';
 
 interface CodeRequest {
-  /** The e-mail address or mobile number that receives the code. */
+  /** The e-mail address, mobile number or webhook host that receives the code. */
   identifier: string;
+  isWebhook?: boolean;
 }
 
 export interface SentCode<Request extends CodeRequest = CodeRequest> {

@@ -23,8 +23,9 @@ export const auth = {
     validity: {
       email: 'It is valid for {{minutes}} minutes. Check your spam folder too.',
       phone: 'It is valid for {{minutes}} minutes.',
+      webhook: 'It is valid for {{minutes}} minutes. Look for it in your chat.',
     },
-    edit: { email: 'Edit address', phone: 'Edit number' },
+    edit: { email: 'Edit address', phone: 'Edit number', webhook: 'Edit address' },
     resend: 'Resend code',
     resendIn: 'Resend in {{seconds}} s',
     resent: 'A new code was sent.',

@@ -23,8 +23,9 @@ export const auth = {
     validity: {
       email: '{{minutes}} 分钟内有效。如未收到，请查看垃圾邮件。',
       phone: '{{minutes}} 分钟内有效。',
+      webhook: '{{minutes}} 分钟内有效，请在聊天中查看。',
     },
-    edit: { email: '修改邮箱', phone: '修改号码' },
+    edit: { email: '修改邮箱', phone: '修改号码', webhook: '修改地址' },
     resend: '重新发送',
     resendIn: '{{seconds}} 秒后可重发',
     resent: '已发送新的验证码。',
