@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
+import { PNG } from 'pngjs';
 import QRCode from 'qrcode';
 
 import { formatLabelUrl } from '@/shared/validation/label';
@@ -25,6 +26,11 @@ function drawQrCode(text) {
   });
 }
 
+function drawPicture(pngBytes) {
+  const { width, height, data } = PNG.sync.read(pngBytes);
+  return createLumaPlane((x, y) => x < width && y < height && data[(y * width + x) * 4] < 128);
+}
+
 /** Chromium reads `videoFile` each time a page opens the camera, so set the picture before that. */
 export function createFakeCamera(videoFile) {
   function writeVideo(lumaPlane) {
@@ -36,6 +42,7 @@ export function createFakeCamera(videoFile) {
   return {
     showNothing: () => writeVideo(createLumaPlane(() => false)),
     showQrCode: (text) => writeVideo(drawQrCode(text)),
+    showPicture: (pngBytes) => writeVideo(drawPicture(pngBytes)),
     showLabel: (label) => writeVideo(drawQrCode(formatLabelUrl(label))),
   };
 }
