@@ -14,6 +14,10 @@ export const QUERIES_BY_FILE = {
   ],
   // `idField` is a variable: guestId, ownerId or occupantId.
   'functions/src/accounts/propagateUsername.ts': ['shares: idField ==', 'vncSessions: idField =='],
+  'functions/src/control/endUserControl.ts': [
+    'unitControls: lease.user.id ==',
+    'unitControls: request.user.id ==',
+  ],
   'functions/src/control/expireLeases.ts': ['unitControls: occupiedUntil <='],
   'functions/src/devices/deleteOwnedDevices.ts': ['devices: ownerId =='],
   'functions/src/devices/runBulkAction.ts': ['activity: requestId ==, actorId =='],
