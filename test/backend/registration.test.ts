@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { omit } from 'es-toolkit';
+import { omit, uniq } from 'es-toolkit';
+
+import { operations } from '@/shared/api/operations';
 
 import {
   createAccountBackend,
   EMAIL,
   getTokenUserId,
   getWrongCode,
+  listOutcomes,
   PASSWORD,
   PHONE,
   PROFILE,
@@ -88,6 +91,14 @@ test('a phone account gets a login address that does not contain the number', as
   const backend = createAccountBackend();
   const user = await backend.context.auth.getUser(await registerPhone(backend));
   assert.match(user.email, /^[\da-f-]{36}@phone\.invalid$/);
+});
+
+test('an account made without a code can call no member operation', async () => {
+  const backend = createAccountBackend();
+  const { uid } = await backend.context.auth.createUser({ email: EMAIL });
+  const call = backend.createCaller({ uid, auth_time: Math.ceil(Date.now() / 1000) });
+  const names = Object.keys(operations).filter((name) => operations[name].access === 'member');
+  assert.deepEqual(uniq(await listOutcomes(names.map((name) => call(name)))), ['unauthenticated']);
 });
 
 test("an account made without a code does not block the address's owner", async () => {
