@@ -46,6 +46,18 @@ test("an address that is only in an account's Auth record is not found", async (
   await assert.rejects(shareDevice(owner, device, UNKNOWN_ACCOUNT), { code: 'account-not-found' });
 });
 
+test('an account that is deleted after the look-up gets no share', async (testContext) => {
+  const { backend, owner, device } = await createFixture();
+  const { db, collections } = backend.context;
+  const invitee = await backend.addMember('Operator');
+  const runTransaction = db.runTransaction.bind(db);
+  testContext.mock.method(db, 'runTransaction', async (update) => {
+    await collections.users.doc(invitee.id).delete();
+    return runTransaction(update);
+  });
+  await assert.rejects(shareDevice(owner, device, invitee), { code: 'account-not-found' });
+});
+
 test('an owner cannot share with their own account', async () => {
   const { owner, device } = await createFixture();
   await assert.rejects(shareDevice(owner, device, owner), { code: 'self-share' });

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
 import { AppError } from '@/shared/errors';
@@ -10,6 +11,9 @@ import { readDeviceStates } from './deviceState';
 
 const MAX_CONCURRENT_RETRIES = 5;
 
+/** Reads another document that the mutation depends on, and throws if it must not run. */
+type PreconditionCheck = (transaction: Transaction) => Promise<void>;
+
 export interface MutationResult {
   deviceId: string;
   /** Null on success, an `AppError` for a refusal, and anything else for a failed transaction. */
@@ -20,8 +24,10 @@ function mutateInOneTransaction(
   context: DatabaseContext,
   deviceIds: string[],
   mutation: DeviceMutation,
+  checkPrecondition?: PreconditionCheck,
 ): Promise<MutationResult[]> {
   return context.db.runTransaction(async (transaction) => {
+    await checkPrecondition?.(transaction);
     const states = await readDeviceStates(context, transaction, deviceIds);
     const now = getTimestamp(context);
 
@@ -44,12 +50,14 @@ async function mutateChunk(
   context: DatabaseContext,
   deviceIds: string[],
   mutation: DeviceMutation,
+  checkPrecondition?: PreconditionCheck,
 ): Promise<MutationResult[]> {
   try {
-    return await mutateInOneTransaction(context, deviceIds, mutation);
+    return await mutateInOneTransaction(context, deviceIds, mutation, checkPrecondition);
   } catch (error) {
     if (deviceIds.length === 1) return deviceIds.map((deviceId) => ({ deviceId, error }));
-    const retryAlone = (deviceId: string) => mutateChunk(context, [deviceId], mutation);
+    const retryAlone = (deviceId: string) =>
+      mutateChunk(context, [deviceId], mutation, checkPrecondition);
     return (await pMap(deviceIds, retryAlone, { concurrency: MAX_CONCURRENT_RETRIES })).flat();
   }
 }
@@ -59,8 +67,11 @@ export async function mutateDevices(
   context: DatabaseContext,
   deviceIds: string[],
   mutation: DeviceMutation,
+  checkPrecondition?: PreconditionCheck,
 ): Promise<MutationResult[]> {
-  const results = await mapChunks(uniq(deviceIds), (ids) => mutateChunk(context, ids, mutation));
+  const results = await mapChunks(uniq(deviceIds), (ids) =>
+    mutateChunk(context, ids, mutation, checkPrecondition),
+  );
   return results.flat();
 }
 

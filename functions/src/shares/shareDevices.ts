@@ -45,7 +45,11 @@ export async function shareDevices(
   if (guest.id === actor.id) throw new AppError('self-share');
 
   const mutation = createShareMutation(actor, guest, { rights, expiresAt });
-  const results = await mutateDevices(context, deviceIds, mutation);
+  const results = await mutateDevices(context, deviceIds, mutation, async (transaction) => {
+    // A share must not outlive an account that was deleted after the look-up.
+    const profile = await transaction.get(context.collections.users.doc(guest.id));
+    if (!profile.exists) throw new AppError('account-not-found');
+  });
   if (results.some(({ error }) => error === null)) {
     await refundAttempt(context, GUEST_LOOKUP_LIMIT, actor.id);
   }
