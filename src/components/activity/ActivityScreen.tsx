@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { FleetDevice } from '@/fleet/fleetDevice';
 import { useTimeFormatter } from '@/lib/useTimeFormatter';
 
+import { Banner } from '../Banner';
+import { DeviceCaption } from '../devices/DeviceCaption';
 import { EmptyView } from '../EmptyView';
 import { LoadingView } from '../LoadingView';
 import { ListPage } from '../page/ListPage';
 import { Section } from '../Section';
-import { ThemedText } from '../ThemedText';
 import { useServerTime } from '../useServerTime';
 import { ActivityRow } from './ActivityRow';
 import { ExportActivityButton } from './ExportActivityButton';
@@ -16,16 +17,45 @@ import { useActivityLog } from './useActivityLog';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
+function LoadFailureBanner({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      title={t('activity.loadFailed')}
+      action={{ label: t('common.retry'), requiresServer: true, onPress: onRetry }}
+    />
+  );
+}
+
 export function ActivityScreen({ device }: { device: FleetDevice }) {
   const { t } = useTranslation();
   const { formatDay } = useTimeFormatter();
   const now = useServerTime(CLOCK_INTERVAL_MS);
-  const { entries, hasMore, loadMore } = useActivityLog(device.id);
+  const { entries, hasMore, firstPage, nextPage } = useActivityLog(device.id);
 
   const rows = entries?.map((entry, index) => ({
     entry,
     startsDay: !isSameDay(entry.occurredAt, entries[index - 1]?.occurredAt ?? 0),
   }));
+
+  const header = (
+    <Section>
+      <DeviceCaption device={device} />
+      {firstPage.error ? (
+        <LoadFailureBanner onRetry={firstPage.run} />
+      ) : (
+        !entries && <LoadingView />
+      )}
+      {entries?.length === 0 && (
+        <EmptyView
+          icon="time-outline"
+          title={t('activity.empty.title')}
+          message={t('activity.empty.message')}
+        />
+      )}
+    </Section>
+  );
+  const footer = nextPage.error ? <LoadFailureBanner onRetry={nextPage.run} /> : <LoadingView />;
 
   return (
     <ListPage
@@ -40,20 +70,11 @@ export function ActivityScreen({ device }: { device: FleetDevice }) {
             <ActivityRow entry={entry} />
           </>
         ),
-        onEndReached: loadMore,
-        ListHeaderComponent: (
-          <ThemedText tone="muted">{t('activity.summary', { name: device.name })}</ThemedText>
-        ),
-        ListFooterComponent: hasMore ? <LoadingView /> : null,
-        ListEmptyComponent: entries ? (
-          <EmptyView
-            icon="time-outline"
-            title={t('activity.empty.title')}
-            message={t('activity.empty.message')}
-          />
-        ) : (
-          <LoadingView />
-        ),
+        refreshing: entries !== undefined && firstPage.isRunning,
+        onRefresh: firstPage.run,
+        onEndReached: nextPage.run,
+        ListHeaderComponent: header,
+        ListFooterComponent: hasMore ? footer : null,
       }}
     />
   );

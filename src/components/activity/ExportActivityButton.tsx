@@ -6,7 +6,7 @@ import type { FleetDevice } from '@/fleet/fleetDevice';
 import { reportUnexpectedError } from '@/lib/describeError';
 import { useAsyncAction } from '@/lib/useAsyncAction';
 import { useTimeFormatter } from '@/lib/useTimeFormatter';
-import { fetchActivity } from '@/services/activity/activityLog';
+import { fetchAllActivity } from '@/services/activity/fetchActivity';
 import { getAdapters } from '@/services/adapters';
 import { showToast } from '@/stores/toastStore';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
@@ -20,7 +20,7 @@ export function ExportActivityButton({ device }: { device: FleetDevice }) {
   const formatter = useTimeFormatter();
 
   async function shareCsv() {
-    const entries = await fetchActivity(device.id);
+    const entries = await fetchAllActivity(device.id);
     await getAdapters().shareFile({
       name: `activity-${device.serial}.csv`,
       mimeType: 'text/csv',

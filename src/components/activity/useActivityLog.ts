@@ -1,28 +1,33 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { watchActivity } from '@/services/activity/activityLog';
-import type { Activity } from '@/shared/documents/activity';
-import type { WithId } from '@/shared/documents/withId';
+import { useAsyncAction } from '@/lib/useAsyncAction';
+import { fetchActivityPage, type ActivityLog } from '@/services/activity/fetchActivity';
+import { useIsOffline } from '@/stores/reachabilityStore';
 
-const FIRST_PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
-/** The newest entries of a device's log, live. `entries` is null until they arrive. */
+/** Loads a device's log page by page. `entries` is undefined until the first page arrives. */
 export function useActivityLog(deviceId: string) {
-  const [entryLimit, setEntryLimit] = useState(FIRST_PAGE_SIZE);
-  const [log, setLog] = useState({ entries: null as WithId<Activity>[] | null, hasMore: false });
+  const isOffline = useIsOffline();
+  const [log, setLog] = useState<ActivityLog | null>(null);
+  const hasMore = Boolean(log?.cursor);
 
-  useEffect(
-    () =>
-      watchActivity(deviceId, entryLimit, (entries) =>
-        setLog({ entries, hasMore: entries.length === entryLimit }),
-      ),
-    [deviceId, entryLimit],
+  const firstPage = useAsyncAction(async () =>
+    setLog(await fetchActivityPage(deviceId, PAGE_SIZE, null)),
   );
+  const nextPage = useAsyncAction(async () => {
+    if (!hasMore) return;
+    const extendedLog = await fetchActivityPage(deviceId, PAGE_SIZE, log);
+    // A refresh in the meantime has replaced the log that this page extends.
+    setLog((currentLog) => (currentLog === log ? extendedLog : currentLog));
+  });
 
-  /** A new limit reads the loaded entries again. Doubling it keeps all reads below twice the list. */
-  function loadMore() {
-    if (log.entries && log.hasMore) setEntryLimit(2 * log.entries.length);
-  }
+  const loadIfEmpty = useEffectEvent(() => {
+    if (!log) void firstPage.run();
+  });
+  useEffect(() => {
+    if (!isOffline) loadIfEmpty();
+  }, [isOffline]);
 
-  return { ...log, loadMore };
+  return { entries: log?.entries, hasMore, firstPage, nextPage };
 }

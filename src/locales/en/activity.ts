@@ -1,6 +1,6 @@
 export const activity = {
   title: 'Activity',
-  summary: 'Who watched, operated or changed {{name}} in the last year.',
+  loadFailed: 'The log could not be loaded.',
   export: 'Export as CSV',
   exportFailed: 'The log could not be exported. Check the connection and try again.',
   deletedAccount: 'Deleted account',

@@ -1,6 +1,6 @@
 export const activity = {
   title: '活动记录',
-  summary: '过去一年中谁查看、操作或更改了 {{name}}。',
+  loadFailed: '无法加载记录。',
   export: '导出为 CSV',
   exportFailed: '无法导出记录，请检查网络后重试。',
   deletedAccount: '已注销的账户',
