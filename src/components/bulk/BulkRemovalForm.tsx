@@ -1,10 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '@/lib/useAsyncAction';
-import { requestConfirmation } from '@/stores/confirmationStore';
-
 import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
+import { ChoiceRow } from '../ChoiceRow';
+import { RequestDialog } from '../overlay/RequestDialog';
 import { ThemedText } from '../ThemedText';
 import type { BulkFormProps } from './bulkFormProps';
 
@@ -12,32 +11,49 @@ interface Props extends BulkFormProps {
   type: 'release' | 'delete';
 }
 
-function BulkRemovalForm({ type, ownedDeviceIds, onConfirm }: Props) {
+/** Requires a tick, since a double tap on the form's button can land on the dialog's. */
+function RemovalDialog({
+  type,
+  ownedDeviceIds,
+  onConfirm,
+  onCancel,
+}: Props & { onCancel: () => void }) {
   const { t } = useTranslation();
-  const label = t(`bulk.${type}.label`);
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
   const panels = t('bulk.panelCount', { count: ownedDeviceIds.length });
+  return (
+    <RequestDialog
+      title={t(`bulk.${type}.confirmTitle`, { panels })}
+      message={t(`bulk.${type}.confirmMessage`)}
+      confirmLabel={t(`bulk.${type}.label`)}
+      isDestructive
+      isConfirmDisabled={!isAcknowledged}
+      onConfirm={() => onConfirm({ type })}
+      onCancel={onCancel}
+    >
+      <ChoiceRow
+        role="checkbox"
+        title={t('bulk.acknowledge')}
+        isChecked={isAcknowledged}
+        onChange={setIsAcknowledged}
+      />
+    </RequestDialog>
+  );
+}
 
-  const removal = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t(`bulk.${type}.confirmTitle`, { panels }),
-      message: t(`bulk.${type}.confirmMessage`),
-      confirmLabel: label,
-      isDestructive: true,
-    });
-    if (isConfirmed) await onConfirm({ type });
-  });
-
+function BulkRemovalForm(props: Props) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <ThemedText tone="muted">{t(`bulk.${type}.intro`)}</ThemedText>
-      <ErrorBanner error={removal.error} />
+      <ThemedText tone="muted">{t(`bulk.${props.type}.intro`)}</ThemedText>
       <Button
         variant="destructive"
-        label={label}
+        label={t(`bulk.${props.type}.label`)}
         requiresServer
-        isBusy={removal.isRunning}
-        onPress={removal.run}
+        onPress={() => setIsConfirming(true)}
       />
+      {isConfirming && <RemovalDialog onCancel={() => setIsConfirming(false)} {...props} />}
     </>
   );
 }

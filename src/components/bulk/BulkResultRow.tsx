@@ -34,6 +34,7 @@ export function BulkResultRow({ action, item }: { action: BulkAction; item: Bulk
   return (
     <ListRow
       title={device.name}
+      wrapsTitle
       subtitle={
         <ThemedText variant="mono" numberOfLines={1} ellipsizeMode="head">
           {device.serial}

@@ -26,6 +26,8 @@ interface Props {
   onChange: (selectedIds: string[]) => void;
   submitButton: ButtonProps;
   error: unknown;
+  /** A change scrolls back to the fields. */
+  scrollResetKey?: string;
   /** Fields above the devices. */
   children?: ReactNode;
 }
@@ -39,6 +41,7 @@ export function DevicePickerPage({
   onChange,
   submitButton,
   error,
+  scrollResetKey,
   children,
 }: Props) {
   const { t } = useTranslation();
@@ -90,6 +93,7 @@ export function DevicePickerPage({
   return (
     <ListPage
       title={title}
+      scrollResetKey={scrollResetKey}
       list={{
         data: matches,
         keyExtractor: (device) => device.id,

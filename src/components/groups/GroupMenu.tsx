@@ -41,7 +41,7 @@ export function GroupMenu({ group, isOpen, onClose }: Props) {
       disabled: group.deviceIds.size === 0,
       onPress: () => router.navigate(`/groups/${group.id}/remove`),
     },
-    { icon: 'pencil-outline', label: t('groups.rename'), onPress: () => setIsRenaming(true) },
+    { icon: 'create-outline', label: t('groups.rename'), onPress: () => setIsRenaming(true) },
     {
       icon: 'trash-outline',
       label: t('groups.deletion.action'),

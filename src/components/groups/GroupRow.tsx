@@ -12,6 +12,7 @@ export function GroupRow({ group }: { group: DeviceGroup }) {
   return (
     <ListRow
       title={group.name}
+      wrapsTitle
       subtitle={summary}
       leading={<IconTile icon="folder-outline" />}
       trailing={<Icon name="chevron-forward" size={18} tone="faint" />}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -37,6 +37,7 @@ export function NewGroupScreen() {
     },
   });
   const { field: selection } = useController({ control: form.control, name: 'deviceIds' });
+  const { submitCount } = useFormState({ control: form.control });
 
   return (
     <DevicePickerPage
@@ -46,6 +47,8 @@ export function NewGroupScreen() {
       onChange={selection.onChange}
       submitButton={{ label: t('groups.create'), isBusy: form.isSubmitting, onPress: form.submit }}
       error={form.error}
+      // Brings an error of the name into view from anywhere in a long list.
+      scrollResetKey={String(submitCount)}
     >
       <FormField
         form={form}

@@ -5,6 +5,7 @@ export const bulk = {
   otherPanels: '{{otherCount}} more',
   skippedNotice_one: '1 panel is only shared with you and will be skipped.',
   skippedNotice_other: '{{count}} panels are only shared with you and will be skipped.',
+  acknowledge: 'I understand that this cannot be undone',
   noneOwned: {
     title: 'You own none of these panels',
     message:

@@ -5,6 +5,7 @@ export const bulk = {
   otherPanels: '另有 {{otherCount}} 台',
   skippedNotice_one: '有 1 台面板是他人共享给您的，将被跳过。',
   skippedNotice_other: '有 {{count}} 台面板是他人共享给您的，将被跳过。',
+  acknowledge: '我了解此操作无法撤销',
   noneOwned: {
     title: '这些面板都不属于您',
     message: '只有面板的所有者才能共享、转让、解除共享、删除面板或设置推送。',
