@@ -16,6 +16,7 @@ import type { MapCamera, MapMarker, MapSurfaceProps } from '@/platform/mapSurfac
 import { COLOR_SCHEMES } from '@/theme/colorSchemes';
 
 const PATH_WORLD_SIZE = 1000;
+const GRID_SIZE = 64;
 const WHEEL_ZOOM_PER_PIXEL = 1 / 200;
 
 type Topology = Parameters<typeof feature>[0];
@@ -98,6 +99,17 @@ export function OutlineMapSurface(props: MapSurfaceProps) {
             vectorEffect="non-scaling-stroke"
           />
         </svg>
+        <pattern
+          id="map-grid"
+          patternUnits="userSpaceOnUse"
+          x={(-center.x * worldSize) % GRID_SIZE}
+          y={(-center.y * worldSize) % GRID_SIZE}
+          width={GRID_SIZE}
+          height={GRID_SIZE}
+        >
+          <path d={`M${GRID_SIZE} 0H0V${GRID_SIZE}`} fill="none" stroke={colors.hairline} />
+        </pattern>
+        <rect width="100%" height="100%" fill="url(#map-grid)" />
       </svg>
       {markers.map((marker) => (
         <OutlineMarker key={marker.key} marker={marker} camera={camera} />
