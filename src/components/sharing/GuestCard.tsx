@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { RIGHT_NAMES } from '@/fleet/guestRights';
 import { useTimeFormatter } from '@/lib/useTimeFormatter';
 import type { Share } from '@/shared/documents/share';
-import { useIsOffline } from '@/stores/reachabilityStore';
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/styles';
 import { getCardSurface } from '@/theme/surfaces';
@@ -18,9 +17,13 @@ import { ThemedText } from '../ThemedText';
 import { Touchable, type TouchableProps } from '../Touchable';
 import { ExpirySheet } from './ExpirySheet';
 import { RIGHT_ICONS } from './rightIcons';
-import { SwipeToRemove } from './SwipeToRemove';
 import { useGuestRights } from './useGuestRights';
 import { useTimeLeft } from './useTimeLeft';
+
+interface ShareProps {
+  share: Share;
+  disabled: boolean;
+}
 
 interface SettingRowProps extends TouchableProps {
   icon: IconName;
@@ -28,11 +31,10 @@ interface SettingRowProps extends TouchableProps {
   children: ReactNode;
 }
 
-function SettingRow({ icon, label, children, disabled, ...props }: SettingRowProps) {
+function SettingRow({ icon, label, children, ...props }: SettingRowProps) {
   const styles = useStyles();
-  const isOffline = useIsOffline();
   return (
-    <Touchable feedback="highlight" disabled={disabled || isOffline} style={styles.row} {...props}>
+    <Touchable feedback="highlight" style={styles.row} {...props}>
       <Icon name={icon} />
       <ThemedText style={styles.texts}>{label}</ThemedText>
       {children}
@@ -40,7 +42,7 @@ function SettingRow({ icon, label, children, disabled, ...props }: SettingRowPro
   );
 }
 
-function RightRows({ share }: { share: Share }) {
+function RightRows({ share, disabled }: ShareProps) {
   const { t } = useTranslation();
   const { rights, toggleRight, isSaving } = useGuestRights(share);
   return RIGHT_NAMES.map((name) => (
@@ -50,7 +52,7 @@ function RightRows({ share }: { share: Share }) {
       aria-checked={rights[name]}
       icon={RIGHT_ICONS[name]}
       label={t(`sharing.rights.${name}`)}
-      disabled={isSaving}
+      disabled={disabled || isSaving}
       onPress={() => toggleRight(name)}
     >
       <SwitchIndicator isChecked={rights[name]} />
@@ -58,7 +60,7 @@ function RightRows({ share }: { share: Share }) {
   ));
 }
 
-function ExpiryRow({ share }: { share: Share }) {
+function ExpiryRow({ share, disabled }: ShareProps) {
   const { t } = useTranslation();
   const timeLeft = useTimeLeft(share.expiresAt);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -67,6 +69,7 @@ function ExpiryRow({ share }: { share: Share }) {
       <SettingRow
         icon="hourglass-outline"
         label={t('sharing.expiry.title')}
+        disabled={disabled}
         onPress={() => setIsSheetOpen(true)}
       >
         <ThemedText variant="label" tone={share.expiresAt === null ? 'muted' : 'accentText'}>
@@ -79,34 +82,31 @@ function ExpiryRow({ share }: { share: Share }) {
   );
 }
 
-export function GuestCard({ share, onRemove }: { share: Share; onRemove: () => void }) {
+export function GuestCard({ share, disabled, onRemove }: ShareProps & { onRemove: () => void }) {
   const { t } = useTranslation();
   const { formatDate } = useTimeFormatter();
   const styles = useStyles();
-  const isOffline = useIsOffline();
   return (
-    <SwipeToRemove isEnabled={!isOffline} onRemove={onRemove}>
-      <View role="group" aria-label={share.guestName} style={styles.card}>
-        <View style={styles.header}>
-          <IconTile icon="person-outline" size={36} />
-          <View accessible style={styles.texts}>
-            <ThemedText variant="rowTitle">{share.guestName}</ThemedText>
-            <ThemedText variant="caption">
-              {t('sharing.guests.since', { date: formatDate(share.createdAt) })}
-            </ThemedText>
-          </View>
-          <IconButton
-            icon="person-remove-outline"
-            tone="danger"
-            label={t('sharing.guests.remove', { guest: share.guestName })}
-            requiresServer
-            onPress={onRemove}
-          />
+    <View role="group" aria-label={share.guestName} style={styles.card}>
+      <View style={styles.header}>
+        <IconTile icon="person-outline" size={36} />
+        <View accessible style={styles.texts}>
+          <ThemedText variant="rowTitle">{share.guestName}</ThemedText>
+          <ThemedText variant="caption">
+            {t('sharing.guests.since', { date: formatDate(share.createdAt) })}
+          </ThemedText>
         </View>
-        <RightRows share={share} />
-        <ExpiryRow share={share} />
+        <IconButton
+          icon="person-remove-outline"
+          tone="danger"
+          label={t('sharing.guests.remove', { guest: share.guestName })}
+          disabled={disabled}
+          onPress={onRemove}
+        />
       </View>
-    </SwipeToRemove>
+      <RightRows share={share} disabled={disabled} />
+      <ExpiryRow share={share} disabled={disabled} />
+    </View>
   );
 }
 

@@ -5,6 +5,7 @@ import type { FleetDevice } from '@/fleet/fleetDevice';
 import { callApi } from '@/services/firebase/callApi';
 import type { Share } from '@/shared/documents/share';
 import { useDeviceShares } from '@/stores/guestStore';
+import { useIsOffline } from '@/stores/reachabilityStore';
 import { showSuccessToast } from '@/stores/toastStore';
 
 import { DeviceCaption } from '../devices/DeviceCaption';
@@ -15,9 +16,11 @@ import { GuestCard } from './GuestCard';
 import { NoGuestsView } from './NoGuestsView';
 import { RevocationBanner } from './RevocationBanner';
 import { ShareButton } from './ShareButton';
+import { SwipeToRemove } from './SwipeToRemove';
 
 export function GuestListScreen({ device }: { device: FleetDevice }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const shares = useDeviceShares(device.id);
   const [shareToRemove, setShareToRemove] = useState<Share | null>(null);
 
@@ -35,7 +38,19 @@ export function GuestListScreen({ device }: { device: FleetDevice }) {
         <NoGuestsView deviceId={device.id} message={t('sharing.guests.emptyMessage')} />
       )}
       {shares?.map((share) => (
-        <GuestCard key={share.guestId} share={share} onRemove={() => setShareToRemove(share)} />
+        <SwipeToRemove
+          key={share.guestId}
+          isEnabled={!isOffline}
+          onRemove={() => setShareToRemove(share)}
+        >
+          {(isSwiping) => (
+            <GuestCard
+              share={share}
+              disabled={isOffline || isSwiping}
+              onRemove={() => setShareToRemove(share)}
+            />
+          )}
+        </SwipeToRemove>
       ))}
       {/* Last, so that its appearance moves no switch under the user's finger. */}
       <RevocationBanner device={device} />

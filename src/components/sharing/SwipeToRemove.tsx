@@ -14,7 +14,8 @@ const MAX_DISTANCE = 168;
 interface Props {
   isEnabled: boolean;
   onRemove: () => void;
-  children: ReactNode;
+  /** Disable the controls while `isSwiping`, so that a swipe does not end as a press on one. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** Calls `onRemove` when a leftward swipe is released past `COMMIT_DISTANCE`, and slides back. */
@@ -37,17 +38,14 @@ export function SwipeToRemove({ isEnabled, onRemove, children }: Props) {
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={commitSwipe}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
       renderRightActions={() => (
         <View style={styles.action}>
           <Icon name="person-remove" size={24} tone="onAccent" />
         </View>
       )}
     >
-      {/* A swipe that starts on a switch must not end as a press on it. */}
-      <View pointerEvents={isSwiping ? 'box-only' : 'auto'} style={styles.content}>
-        {children}
-      </View>
+      <View style={styles.content}>{children(isSwiping)}</View>
     </Swipeable>
   );
 }
