@@ -6,7 +6,7 @@ import type { FleetDevice } from '@/fleet/fleetDevice';
 import { useTimeFormatter } from '@/lib/useTimeFormatter';
 import { CORNER, SPACE } from '@/theme/metrics';
 
-import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
 import { RoleBadge } from '../devices/RoleBadge';
 import { OccupancyLabel } from '../monitor/OccupancyLabel';
@@ -17,6 +17,10 @@ import { PanelIllustration } from './PanelIllustration';
 
 const MINUTE_MS = 60_000;
 const MAX_ILLUSTRATION_WIDTH = 124;
+const LIVE_SCREENS = [
+  { screen: 'monitor', icon: 'eye-outline', variant: 'primary' },
+  { screen: 'vnc', icon: 'hand-left-outline', variant: 'secondary' },
+] as const;
 
 function StatusCaption({ device: { online, onlineSince } }: { device: FleetDevice }) {
   const { t } = useTranslation();
@@ -43,25 +47,15 @@ function LiveViewButtons({ device: { id, rights } }: { device: FleetDevice }) {
 
   return (
     <View style={styles.liveView}>
-      <View style={styles.buttons}>
-        <Button
-          icon="eye-outline"
-          label={t('devices.detail.monitor')}
-          disabled={!rights.canView}
-          requiresServer
-          onPress={() => router.navigate(`/devices/${id}/monitor`)}
-          style={styles.button}
-        />
-        <Button
-          variant="secondary"
-          icon="hand-left-outline"
-          label={t('devices.detail.vnc')}
-          disabled={!rights.canView}
-          requiresServer
-          onPress={() => router.navigate(`/devices/${id}/vnc`)}
-          style={styles.button}
-        />
-      </View>
+      <ButtonRow
+        buttons={LIVE_SCREENS.map(({ screen, ...button }) => ({
+          ...button,
+          label: t(`devices.detail.${screen}`),
+          disabled: !rights.canView,
+          requiresServer: true,
+          onPress: () => router.navigate(`/devices/${id}/${screen}`),
+        }))}
+      />
       <ThemedText variant="caption" style={styles.hint}>
         {getHint()}
       </ThemedText>
@@ -112,7 +106,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, alignItems: 'flex-start', gap: SPACE.xs },
   state: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   liveView: { ...column, gap: SPACE.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: SPACE.sm },
   hint: { textAlign: 'center' },
 });
