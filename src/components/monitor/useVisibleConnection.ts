@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { useIsForeground } from '@/lib/useIsForeground';
@@ -10,11 +10,16 @@ export function useVisibleConnection(connection: PanelConnection, delayMs = 0): 
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
   const openConnection = useEffectEvent(() => connection.open(delayMs));
+  // After Disconnect, unlocking the phone must not reconnect and take control again.
+  const wasClosedByUserRef = useRef(false);
 
   useEffect(() => {
     if (!isVisible) return;
-    openConnection();
-    return () => connection.close();
+    if (!wasClosedByUserRef.current) openConnection();
+    return () => {
+      wasClosedByUserRef.current = connection.store.getState().status === 'closed';
+      connection.close();
+    };
   }, [connection, isVisible]);
 
   return useStore(connection.store);
