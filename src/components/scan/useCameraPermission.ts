@@ -1,5 +1,5 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useIsForeground } from '@/lib/useIsForeground';
 
@@ -7,10 +7,16 @@ import { useIsForeground } from '@/lib/useIsForeground';
 export function useCameraPermission(isNeeded: boolean) {
   const [permission, , refreshPermission] = useCameraPermissions({ get: false, request: isNeeded });
   const isForeground = useIsForeground();
+  const isDenied = permission?.status === 'denied';
+
+  // Android reports `denied` while its first prompt is open, so only an answer is read again.
+  const refreshIfDenied = useEffectEvent(() => {
+    if (isDenied) void refreshPermission();
+  });
 
   useEffect(() => {
-    if (isForeground) void refreshPermission();
-  }, [isForeground, refreshPermission]);
+    if (isForeground) refreshIfDenied();
+  }, [isForeground]);
 
-  return { isGranted: permission?.granted === true, isDenied: permission?.status === 'denied' };
+  return { isGranted: permission?.granted === true, isDenied };
 }
