@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import type { Adapters } from '@/platform/adapters';
 
 import { createRfbClient } from '../rfb';
@@ -18,4 +20,6 @@ export const phoneAdapters: Adapters = {
   shareFile,
   DatePicker,
   MapSurface: GoogleMapSurface,
+  setNativeAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

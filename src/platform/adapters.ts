@@ -19,4 +19,6 @@ export interface Adapters {
   DatePicker: DatePicker;
   MapSurface: MapSurface;
   pushChannel?: PushChannel;
+  /** Applies the in-app theme to native views, such as dialogs and scroll indicators. */
+  setNativeAppearance?: (appearance: 'system' | 'dark' | 'light') => void;
 }

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { i18n } from '@/locales/i18n';
+import { getAdapters } from '@/services/adapters';
 import { useLanguage, usePreferenceStore } from '@/stores/preferenceStore';
 import { COLOR_SCHEMES, type ColorScheme } from '@/theme/colorSchemes';
 import { ColorSchemeContext } from '@/theme/styles';
@@ -29,6 +30,7 @@ function getNavigationTheme(colors: ColorScheme) {
 /** Applies the colour scheme and the language, and mounts the overlays above `children`. */
 export function AppProviders({ children }: { children: ReactNode }) {
   const colors = usePreferredColors();
+  const appearance = usePreferenceStore((state) => state.appearance);
   const language = useLanguage();
 
   useLayoutEffect(() => {
@@ -38,6 +40,10 @@ export function AppProviders({ children }: { children: ReactNode }) {
   useEffect(() => {
     void setBackgroundColorAsync(colors.page);
   }, [colors]);
+
+  useEffect(() => {
+    getAdapters().setNativeAppearance?.(appearance);
+  }, [appearance]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
