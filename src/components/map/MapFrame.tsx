@@ -28,6 +28,8 @@ export function MapFrame({ viewport, children, ...props }: Props) {
     <View style={styles.frame} onLayout={onLayout}>
       {isMeasured && (
         <MapSurface
+          // Android's map reads its colour scheme only when it is created.
+          key={colors.name}
           ref={mapRef}
           initialCamera={camera}
           colorScheme={colors.name}
