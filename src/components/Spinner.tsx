@@ -7,5 +7,8 @@ import { useThemeColors } from '@/theme/styles';
 export function Spinner({ tone = 'accent', ...props }: ActivityIndicatorProps & { tone?: Tone }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  return <ActivityIndicator color={colors[tone]} aria-label={t('common.loading')} {...props} />;
+  // Unlike `View`, `ActivityIndicator` does not convert `aria-label` to the native prop.
+  return (
+    <ActivityIndicator color={colors[tone]} accessibilityLabel={t('common.loading')} {...props} />
+  );
 }
