@@ -3,7 +3,7 @@ export const messages = {
   types: { all: '全部', offline: '离线', online: '上线', custom: '自定义' },
   events: { offline: '已离线', online: '已上线' },
   flapping: '连接不稳定，状态变化 {{alarmCount}} 次',
-  panelCount: '{{deviceCount}} 个面板',
+  panelCount: '{{deviceCount}} 台面板',
   refresh: '刷新',
   markRead: '标为已读',
   markAllRead: '全部标为已读',
