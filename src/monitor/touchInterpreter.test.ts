@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { openFakeConnection } from '../../test/support/fakeConnection';
 import { FIXED_FRAME } from '../../test/support/fixedFrameClient';
-import { PRESS_DELAY_MS, TouchInterpreter } from './touchInterpreter';
+import { EDGE_PRESS_DELAY_MS, PRESS_DELAY_MS, TouchInterpreter } from './touchInterpreter';
 import { createViewport, getPictureBounds } from './viewport';
 
 const FINGER = { id: 0, x: 100, y: 50 };
@@ -33,6 +33,21 @@ test('T1: a hold of 5 s is one press after 80 ms and one release at the lift', a
   assert.deepEqual(panel.messages, ['press 100,50']);
   touches.finish();
   assert.deepEqual(panel.messages, TAP_MESSAGES);
+});
+
+test('a back swipe that the system cancels after 250 ms presses nothing', async (t) => {
+  const { touches, panel, advanceTime } = await createStage(t);
+  touches.update([{ ...FINGER, isInBackSwipeArea: true }]);
+  await advanceTime(250);
+  touches.cancel();
+  assert.deepEqual(panel.messages, []);
+});
+
+test('a hold in the back swipe area presses after the longer delay', async (t) => {
+  const { touches, panel, advanceTime } = await createStage(t);
+  touches.update([{ ...FINGER, isInBackSwipeArea: true }]);
+  await advanceTime(EDGE_PRESS_DELAY_MS);
+  assert.deepEqual(panel.messages, ['press 100,50']);
 });
 
 test('T2: two taps 150 ms apart are two presses and no zoom', async (t) => {

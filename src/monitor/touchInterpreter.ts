@@ -2,10 +2,14 @@ import { getFramePoint, transformViewport, type Point, type Viewport } from './v
 
 /** The second finger of a pinch lands within this time, so a pinch presses nothing. */
 export const PRESS_DELAY_MS = 80;
+/** Android takes up to 250 ms to recognise a back swipe and cancel the touch. */
+export const EDGE_PRESS_DELAY_MS = 300;
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
 export interface Finger extends Point {
   id: number | string;
+  /** True where a touch can be the start of the system's back swipe. */
+  isInBackSwipeArea?: boolean;
 }
 
 export interface PointerTarget {
@@ -89,7 +93,8 @@ export class TouchInterpreter {
     const framePoint = getFramePoint(this.viewport.getState(), finger);
     const canPress = this.pointer.isEnabled() && performance.now() >= this.earliestPressAt;
     if (!framePoint || !canPress) return this.abortPress();
-    const timer = setTimeout(() => this.commitPress(), PRESS_DELAY_MS);
+    const delayMs = finger.isInBackSwipeArea ? EDGE_PRESS_DELAY_MS : PRESS_DELAY_MS;
+    const timer = setTimeout(() => this.commitPress(), delayMs);
     this.phase = { name: 'pending', framePoint, timer };
   }
 

@@ -1,4 +1,9 @@
-import type { GestureResponderEvent, GestureResponderHandlers } from 'react-native';
+import {
+  Dimensions,
+  Platform,
+  type GestureResponderEvent,
+  type GestureResponderHandlers,
+} from 'react-native';
 import { createStore } from 'zustand';
 
 import { TouchInterpreter, type PointerTarget } from '@/monitor/touchInterpreter';
@@ -7,7 +12,14 @@ import { createViewport, type Size, type Viewport } from '@/monitor/viewport';
 /** The most common panel size. It stands in until the first frame arrives. */
 export const DEFAULT_FRAME_SIZE: Size = { width: 800, height: 480 };
 
+const BACK_SWIPE_AREA_WIDTH = 32;
+
 export type StageController = ReturnType<typeof createStageController>;
+
+function isInBackSwipeArea(pageX: number): boolean {
+  const edgeDistance = Math.min(pageX, Dimensions.get('window').width - pageX);
+  return Platform.OS === 'android' && edgeDistance < BACK_SWIPE_AREA_WIDTH;
+}
 
 /** Holds the viewport of a stage, and feeds the stage's responder events to a `TouchInterpreter`. */
 export function createStageController(pointer: PointerTarget) {
@@ -21,6 +33,7 @@ export function createStageController(pointer: PointerTarget) {
         id: identifier,
         x: pageX - origin.x,
         y: pageY - origin.y,
+        isInBackSwipeArea: isInBackSwipeArea(pageX),
       })),
     );
   }
