@@ -10,6 +10,9 @@ import { startProcess } from './startProcess';
 /** The emulators write their debug logs to the working directory. */
 const LOG_DIRECTORY = '.cache/emulators';
 
+/** The CLI's status lines, the SDK's line per call, and the warning about the seed's old alarms. */
+const ROUTINE_PATTERN = /^(?![>⚠⬢])|request verification passed|Alarm \S+ is older than/;
+
 /** The Functions emulator reloads the bundle whenever it changes. */
 async function watchFunctions(): Promise<void> {
   const bundler = await esbuild.context({
@@ -36,9 +39,13 @@ export async function startEmulators(): Promise<void> {
   ];
   await startProcess('firebase', args, {
     cwd: LOG_DIRECTORY,
-    // The default of 10 s is too short on a busy machine.
-    env: { FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    env: {
+      // The default of 10 s is too short on a busy machine.
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // Each concurrent invocation is a process, so a burst of alarms would otherwise start 50.
+      FUNCTIONS_EMULATOR_PARALLEL: '6',
+    },
     readyPattern: /All emulators ready/,
-    routinePattern: /^(?![>⚠⬢])|Callable request verification passed/,
+    routinePattern: ROUTINE_PATTERN,
   });
 }
