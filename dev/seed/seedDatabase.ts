@@ -36,11 +36,20 @@ async function seedAccounts(context: Context): Promise<Record<Role, string>> {
   return Object.fromEntries(await Promise.all(entries));
 }
 
+async function seedHeartbeat(context: Context, { serial, site }: FleetUnit): Promise<void> {
+  const heartbeat = { lat: null, lng: null, vnc: null, ...site.position };
+  await recordHeartbeat(context, await readUnit(context, serial), heartbeat);
+}
+
 async function seedUnit(context: Context, unit: FleetUnit): Promise<void> {
   await context.collections.units.doc(unit.serial).create(buildUnit(unit));
-  const snapshot = await readUnit(context, unit.serial);
-  const heartbeat = { lat: null, lng: null, vnc: null, ...unit.site.position };
-  await recordHeartbeat(rewindClock(context, randomInt(60, 300)), snapshot, heartbeat);
+  await seedHeartbeat(rewindClock(context, randomInt(60, 300)), unit);
+}
+
+/** The last heartbeat confirms the epoch of Add, which would otherwise stay pending. */
+async function seedOutage(context: Context, unit: FleetUnit): Promise<void> {
+  await seedHeartbeat(rewindClock(context, 1), unit);
+  await markOffline(context, [await readUnit(context, unit.serial)]);
 }
 
 async function seedDevice(context: Context, ownerId: string, unit: FleetUnit): Promise<string> {
@@ -66,12 +75,12 @@ async function seedSite(context: Context, ownerId: string, site: Site): Promise<
   await createMemberCaller(context, ownerId)('addGroupMembers', { groupId, deviceIds });
 }
 
-async function seedAlarms(context: Context, { serial, alarms = [], isOffline }: FleetUnit) {
-  const snapshot = await readUnit(context, serial);
-  for (const { text, hoursAgo } of alarms) {
+async function seedAlarms(context: Context, unit: FleetUnit): Promise<void> {
+  const snapshot = await readUnit(context, unit.serial);
+  for (const { text, hoursAgo } of unit.alarms ?? []) {
     await raiseCustomAlarm(rewindClock(context, hoursAgo), snapshot, { id: randomUUID(), text });
   }
-  if (isOffline) await markOffline(rewindClock(context, 2), [snapshot]);
+  if (unit.isOffline) await seedOutage(rewindClock(context, 2), unit);
 }
 
 /** Fills an empty project with the test accounts and their fleet. */
