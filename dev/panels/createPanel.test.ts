@@ -130,11 +130,11 @@ test('a new epoch disconnects the viewers and releases their input', async (t) =
   assert.equal(panel.getMachineState().pressedControl, null);
 });
 
-test('the input of a viewer that is connected but silent is released', async (t) => {
+test('a silent viewer is disconnected, which releases its input', async (t) => {
   const panel = await startPanel(t);
   await holdStopButton(panel);
 
   await waitUntil(() => panel.getMachineState().pressedControl === null);
 
-  assert.deepEqual(panel.getViewers(), ['operate']);
+  assert.deepEqual(panel.getViewers(), []);
 });

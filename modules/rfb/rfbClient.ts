@@ -37,7 +37,7 @@ interface PendingConnect {
 
 export class RfbClient implements VncClient {
   private readonly frameEvent = new Emitter<Frame>();
-  private readonly responseEvent = new Emitter();
+  private readonly responseEvent = new Emitter<'partial' | 'complete'>();
   private readonly closeEvent = new Emitter<Error | undefined>();
   readonly onFrame = this.frameEvent.subscribe;
   readonly onResponse = this.responseEvent.subscribe;
@@ -123,7 +123,7 @@ export class RfbClient implements VncClient {
       this.terminate(new RfbError('connection-lost', 'An exception stopped the parser', error));
       throw error;
     }
-    if (this.session?.messages.isReadingUpdate) this.responseEvent.emit();
+    if (this.session?.messages.isReadingUpdate) this.responseEvent.emit('partial');
   }
 
   private *runProtocol(target: VncTarget): Parser {
@@ -173,7 +173,7 @@ export class RfbClient implements VncClient {
       const order = session.converter.frameOrder;
       this.frameEvent.emit({ width, height, pixels: new Uint8Array(pixels.buffer), order });
     }
-    if (!this.isClosed) this.responseEvent.emit();
+    if (!this.isClosed) this.responseEvent.emit('complete');
   }
 
   private terminate(error?: RfbError): void {

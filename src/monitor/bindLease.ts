@@ -11,6 +11,7 @@ export function bindLease(connection: PanelConnection, lease: LeaseKeeper): void
     if (!isConnectionOpen(status)) lease.suspend();
   });
   lease.store.subscribe(({ status }) => {
-    if (status !== 'held') connection.input.release();
+    if (status === 'held') connection.input.repeatLostRelease();
+    else connection.input.release();
   });
 }

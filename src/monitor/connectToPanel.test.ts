@@ -74,3 +74,27 @@ test('a serial is found in any letter case and with dashes', () => {
 test('a serial is not found inside a longer one', () => {
   assert.equal(containsSerial('Mixer (PH10012)', 'PH1001'), false);
 });
+
+test('a local panel with a saved password must ask for it', async (t) => {
+  const { panel } = await openFakeConnection(t, { access: { identity: undefined } });
+  assert.equal(panel.targets[0].requirePassword, true);
+});
+
+test('a local panel whose desktop name changes on a reconnect needs a confirmation', async (t) => {
+  const access = { identity: undefined, password: null };
+  const { panel, advanceTime, getState } = await openFakeConnection(t, { access });
+  panel.name = 'Press';
+  panel.dropConnection();
+  await advanceTime(1100);
+  assert.equal(getState().panel.needsConfirmation, true);
+});
+
+test('another machine at a second address does not end the retries of the first', async (t) => {
+  const access = { addresses: [LAN_ADDRESS, VPN_ADDRESS] };
+  const { panel, advanceTime, getState } = await openFakeConnection(t, { access });
+  panel.getErrorCode = ({ host }) =>
+    host === LAN_ADDRESS.host ? 'unreachable' : 'password-not-requested';
+  panel.dropConnection();
+  await advanceTime(1100);
+  assert.equal(getState().status, 'connecting');
+});

@@ -1,3 +1,5 @@
+import { isEqual, sortBy } from 'es-toolkit';
+
 import type { VncClient } from '@/platform/vncClient';
 import type { VncAddress } from '@/shared/documents/device';
 
@@ -23,24 +25,36 @@ export type ConnectResult =
   | { client: VncClient; panel: ConnectedPanel; failure?: undefined }
   | { failure: ConnectionFailure };
 
+function isExpectedMachine(
+  name: string,
+  { password, identity }: PanelAccess,
+  previousPanel: ConnectedPanel | null,
+): boolean {
+  if (password !== null) return true;
+  if (identity) return containsSerial(name, identity.serial);
+  // The user chose a local panel's address, but the phone may since have joined another network.
+  return !previousPanel || (previousPanel.name === name && !previousPanel.needsConfirmation);
+}
+
 async function connectToAddress(
   client: VncClient,
   address: VncAddress,
-  { password, identity }: PanelAccess,
+  access: PanelAccess,
+  previousPanel: ConnectedPanel | null,
 ): Promise<ConnectResult> {
+  const { password, identity } = access;
   try {
     const { name } = await client.connect({
       ...address,
       password: password ?? undefined,
-      requirePassword: !!identity && password !== null,
+      requirePassword: password !== null,
       connectTimeoutMs: CONNECT_TIMEOUT_MS,
     });
     if (identity && name !== identity.name) {
       client.close();
       return { failure: { reason: 'wrongMachine' } };
     }
-    const needsConfirmation =
-      !!identity && password === null && !containsSerial(name, identity.serial);
+    const needsConfirmation = !isExpectedMachine(name, access, previousPanel);
     return { client, panel: { address, name, needsConfirmation } };
   } catch (error) {
     return { failure: convertVncError(error) };
@@ -53,20 +67,27 @@ export function containsSerial(desktopName: string, serial: string): boolean {
   return [name, name.replaceAll('-', '')].some((text) => text.split(/[^A-Z\d]+/).includes(serial));
 }
 
-/** Tries each address in turn, since sites reuse private addresses for other machines. */
+/**
+ * Tries each address in turn, since sites reuse private addresses for other machines. The address
+ * of `previousPanel` goes first, and its failure is the one reported.
+ */
 export async function connectToPanel(
   createClient: () => VncClient,
   access: PanelAccess,
+  previousPanel: ConnectedPanel | null,
   signal: AbortSignal,
 ): Promise<ConnectResult> {
-  let failure: ConnectionFailure = { reason: 'unreachable' };
-  for (const address of access.addresses) {
+  const isPreviousAddress = (address: VncAddress) => isEqual(address, previousPanel?.address);
+  let failure: ConnectionFailure | undefined;
+  for (const address of sortBy(access.addresses, [(address) => !isPreviousAddress(address)])) {
     if (signal.aborted) break;
     const client = createClient();
     signal.addEventListener('abort', () => client.close());
-    const result = await connectToAddress(client, address, access);
+    const result = await connectToAddress(client, address, access, previousPanel);
     if (!result.failure) return result;
-    if (failure.reason === 'unreachable') failure = result.failure;
+    if (isPreviousAddress(address) || result.failure.reason !== 'unreachable') {
+      failure ??= result.failure;
+    }
   }
-  return { failure };
+  return { failure: failure ?? { reason: 'unreachable' } };
 }

@@ -163,3 +163,31 @@ test('leaving the screen withdraws a request', async (t) => {
   connection.close();
   assert.equal(messages.at(-1), 'api.withdraw');
 });
+
+test('T5: after Try again, the lost release is sent as soon as the lease is held', async (t) => {
+  const { connection, input, panel, messages, advanceTime } = await openFakeVncSession(t);
+  input.press(POINT);
+  panel.getErrorCode = () => 'unreachable';
+  panel.dropConnection();
+  await advanceTime(8000);
+
+  panel.getErrorCode = () => null;
+  connection.open();
+  await advanceTime(20);
+
+  assert.deepEqual(messages.slice(-2), ['api.acquire lease2', 'release 100,50']);
+});
+
+test('a take-over that is cancelled in flight is withdrawn after it has arrived', async (t) => {
+  const server = { acquire: refuseWith(null), takeOver: () => delay(500) };
+  const { lease, messages, advanceTime } = await openFakeVncSession(t, { server });
+  lease.takeOver();
+  await advanceTime(100);
+  lease.end('released');
+  await advanceTime(100);
+  messages.length = 0;
+
+  await advanceTime(400);
+
+  assert.deepEqual(messages, ['api.withdraw']);
+});

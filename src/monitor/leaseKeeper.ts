@@ -122,8 +122,11 @@ export class LeaseKeeper implements InputPermit {
     try {
       // An earlier lease of this screen would otherwise occupy the panel against it.
       await this.releaseEndedLeases();
-      if (leaseId === this.leaseId) await sendRequest?.();
+      if (leaseId !== this.leaseId) return;
+      await sendRequest?.();
       if (leaseId === this.leaseId) await this.poll(leaseId);
+      // The withdrawal that `end` sent may have reached the server before the request did.
+      else if (sendRequest && this.leaseId === null) await this.api.withdraw();
     } catch (error) {
       if (leaseId === this.leaseId) this.end('failed', error);
     }

@@ -3,6 +3,7 @@ import { createWatchdog } from './watchdog';
 const KEEP_ALIVE_INTERVAL_MS = 1000;
 /** Longer than the update interval of a grid tile, which then needs no probes. */
 const PROBE_AFTER_MS = 1250;
+const OVERDUE_AFTER_MS = 2000;
 const STALE_AFTER_MS = 4250;
 const TIMEOUT_AFTER_MS = 8000;
 
@@ -26,22 +27,28 @@ export function startLivenessMonitor(callbacks: LivenessCallbacks) {
   const keepAliveTimer = setInterval(() => {
     if (isPressHeld() || !isFresh()) sendProbe();
   }, KEEP_ALIVE_INTERVAL_MS);
-  const watchdog = createWatchdog([
+  const freshnessWatchdog = createWatchdog([
     { delayMs: PROBE_AFTER_MS, callback: sendProbe },
     { delayMs: STALE_AFTER_MS, callback: onStale },
-    { delayMs: TIMEOUT_AFTER_MS, callback: onTimeout },
   ]);
-  watchdog.restart();
+  const linkWatchdog = createWatchdog([{ delayMs: TIMEOUT_AFTER_MS, callback: onTimeout }]);
+  freshnessWatchdog.restart();
+  linkWatchdog.restart();
 
   return {
+    /** Part of an update shows that the link works, but not that the picture is current. */
+    recordProgress: () => linkWatchdog.restart(),
     recordResponse() {
       lastResponseAt = performance.now();
-      watchdog.restart();
+      freshnessWatchdog.restart();
+      linkWatchdog.restart();
     },
     isFresh,
+    isResponseOverdue: () => performance.now() - lastResponseAt >= OVERDUE_AFTER_MS,
     stop() {
       clearInterval(keepAliveTimer);
-      watchdog.stop();
+      freshnessWatchdog.stop();
+      linkWatchdog.stop();
     },
   };
 }

@@ -148,3 +148,13 @@ test('access that the server does not answer is retried', async (t) => {
   const { getState } = await openFakeConnection(t, { source });
   assert.deepEqual(getOutcome(getState()), ['connecting', 'noAccess']);
 });
+
+test('an update that takes 12 s to arrive makes the picture stale but keeps the link', async (t) => {
+  const { panel, advanceTime, getState } = await openFakeConnection(t);
+  panel.isSilent = true;
+  for (let second = 0; second < 12; second++) {
+    panel.sendPartialUpdate();
+    await advanceTime(1000);
+  }
+  assert.equal(getState().status, 'stale');
+});

@@ -1,4 +1,4 @@
-import { isEqual, sortBy } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Frame, VncClient } from '@/platform/vncClient';
@@ -88,6 +88,7 @@ export class PanelConnection {
   }
 
   close(): void {
+    if (this.link?.liveness.isResponseOverdue()) this.input.handleInterruption();
     this.endAttempt();
     this.store.setState({ status: 'closed', failure: null });
   }
@@ -117,9 +118,7 @@ export class PanelConnection {
   }
 
   private connect(access: PanelAccess, signal: AbortSignal): Promise<ConnectResult> {
-    const lastAddress = this.store.getState().panel?.address;
-    const addresses = sortBy(access.addresses, [(address) => !isEqual(address, lastAddress)]);
-    return connectToPanel(this.options.createClient, { ...access, addresses }, signal);
+    return connectToPanel(this.options.createClient, access, this.store.getState().panel, signal);
   }
 
   private attachClient(client: VncClient, panel: ConnectedPanel): void {
@@ -130,10 +129,12 @@ export class PanelConnection {
       onTimeout: () => this.handleFailure({ reason: 'connectionLost' }),
     });
     this.link = { client, liveness };
-    this.input.handleConnect();
+    this.input.repeatLostRelease();
     client.setUpdateInterval(this.options.updateIntervalMs);
     client.onFrame((frame) => this.handleFrame(frame));
-    client.onResponse(() => this.handleResponse());
+    client.onResponse((extent) =>
+      extent === 'complete' ? this.handleResponse() : liveness.recordProgress(),
+    );
     client.onClose((error) => error && this.handleFailure(convertVncError(error)));
     this.store.setState({ panel });
     this.options.source.onConnect?.();

@@ -82,3 +82,12 @@ test('each typed key is released before the next is pressed', async (t) => {
   input.typeKeys([49, 49]);
   assert.deepEqual(panel.messages, ['keydown 49', 'keyup 49', 'keydown 49', 'keyup 49']);
 });
+
+test('closing during a press on a link that has gone silent raises the warning', async (t) => {
+  const { connection, input, panel, advanceTime } = await openFakeConnection(t);
+  input.press(POINT);
+  panel.isSilent = true;
+  await advanceTime(3000);
+  connection.close();
+  assert.equal(isWarned(input), true);
+});

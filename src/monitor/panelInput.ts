@@ -27,7 +27,7 @@ export class PanelInput implements PointerTarget {
   private readonly channel: InputChannel;
   private readonly permit: InputPermit | undefined;
   private pressedPoint: Point | null = null;
-  private unconfirmedRelease: { point: Point; sentAt: number } | null = null;
+  private unconfirmedRelease: { point: Point; sentAt: number; client?: VncClient } | null = null;
 
   /** Without a `permit`, no input is ever sent. */
   constructor(channel: InputChannel, permit?: InputPermit) {
@@ -81,8 +81,10 @@ export class PanelInput implements PointerTarget {
   }
 
   handleResponse(): void {
-    const sentAt = this.unconfirmedRelease?.sentAt ?? Infinity;
-    if (performance.now() - sentAt >= DELIVERY_TIME_MS) this.unconfirmedRelease = null;
+    const release = this.unconfirmedRelease;
+    if (!release) return;
+    if (release.client !== this.channel.getClient()) return this.repeatLostRelease();
+    if (performance.now() - release.sentAt >= DELIVERY_TIME_MS) this.unconfirmedRelease = null;
   }
 
   handleInterruption(): void {
@@ -90,14 +92,19 @@ export class PanelInput implements PointerTarget {
     if (this.unconfirmedRelease) this.store.setState({ isReleaseUncertain: true });
   }
 
-  /** Without a valid permit the release is omitted, since it could end another user's press. */
-  handleConnect(): void {
-    const point = this.unconfirmedRelease?.point;
-    if (point && this.permit?.isValid()) this.sendRelease(point);
+  /**
+   * Repeats a release that an earlier connection may not have delivered. It waits for a valid
+   * permit, since it could otherwise end another user's press.
+   */
+  repeatLostRelease(): void {
+    const release = this.unconfirmedRelease;
+    const isLost = release && release.client !== this.channel.getClient();
+    if (isLost && this.permit?.isValid()) this.sendRelease(release.point);
   }
 
   private sendRelease(point: Point): void {
-    this.channel.getClient()?.sendPointer(point.x, point.y, false);
-    this.unconfirmedRelease = { point, sentAt: performance.now() };
+    const client = this.channel.getClient();
+    client?.sendPointer(point.x, point.y, false);
+    this.unconfirmedRelease = { point, sentAt: performance.now(), client };
   }
 }

@@ -16,7 +16,12 @@ import { expireShares } from '../../functions/src/shares/expireShares';
 import { addGroup } from '../support/sharing';
 import { createModel, TRANSITIONS } from './model/fleetModel';
 import { createPicker, generateStep } from './model/generateStep';
-import { assertInvariants, projectToModel, readStoredFleet } from './model/storedFleet';
+import {
+  assertActivityInvariants,
+  assertInvariants,
+  projectToModel,
+  readStoredFleet,
+} from './model/storedFleet';
 import { createFakeClock } from './support/fakeClock';
 import { createTestBackend } from './support/testBackend';
 
@@ -76,6 +81,7 @@ async function runStep(backend, model, commands) {
   const outcomes = await Promise.all(commands.map((command) => recordOutcome(backend, command)));
   const storedFleet = await readStoredFleet(backend);
   assertInvariants(storedFleet);
+  assertActivityInvariants(storedFleet);
 
   const models = listPossibleModels(model, outcomes);
   const responses = JSON.stringify(outcomes, ['name', 'refusal', 'output', 'isGranted']);

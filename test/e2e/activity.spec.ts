@@ -45,7 +45,7 @@ test('team: the owner sees who watched, and who operated for how long', async ({
   const page = await openApp(owner, { path: `/devices/${device.id}` });
   await page.getByRole('button', { name: 'Activity' }).tap();
 
-  await expect(page.getByText('Operator watched the panel')).toBeVisible();
+  await expect(page.getByText('Operator opened the live view')).toBeVisible();
   await expect(page.getByText(/Operator operated the panel\s*For \d+ seconds?/)).toBeVisible();
 });
 
@@ -107,12 +107,12 @@ test('scrolling loads older entries under the heading of their day', async ({
   const { owner, device, path } = await createSharedDevice(backend);
   await writeWatchedEntries(backend, device.id, 64);
   const page = await openApp(owner, { path });
-  await page.getByText('Viewer 0 watched').hover();
+  await page.getByText('Viewer 0 opened').hover();
 
   await expect
     .poll(async () => {
       await page.mouse.wheel(0, 2000);
-      return page.getByText('Viewer 63 watched').isVisible();
+      return page.getByText('Viewer 63 opened').isVisible();
     })
     .toBe(true);
 

@@ -78,6 +78,23 @@ test('P5: a refused local password is asked for, and the panel then works withou
   await holdJog(page, panel);
 });
 
+test('L4: after a cold start without internet, a local panel can be operated', async ({
+  backend,
+  startPanel,
+  openApp,
+}) => {
+  const panel = await startPanel(undefined, { localPassword: '111111' });
+  const { ids, storage } = saveLocalPanels([panel], '111111');
+  const member = await backend.addMember('Service Engineer');
+  const page = await openApp(member, { path: 'about:blank', storage });
+  page.serverLink.freeze();
+
+  await page.goto(`/local-panels/${ids[0]}/vnc`);
+
+  await expectText(page, 'Live');
+  await holdJog(page, panel);
+});
+
 test('a local panel that is an occupied cloud panel opens with touch locked', async ({
   backend,
   startPanel,

@@ -73,7 +73,7 @@ describe('connecting', () => {
     expect(() => nativeSocket.completeConnect()).not.toThrow();
   });
 
-  test('L1: a panel at .250 connects while 249 earlier connects are pending', async () => {
+  test('starts a connect at once while 249 earlier ones are pending', async () => {
     for (let octet = 1; octet < 250; octet++) await startConnect(`192.0.2.${octet}`);
     const { stream } = await openStream('192.0.2.250');
     expect(stream).not.toBeInstanceOf(Error);

@@ -32,7 +32,7 @@ export function createFixedFrameClient(panel) {
     setTimeout(() => {
       if (!isConnected || panel.isSilent) return;
       if (frame) events.emit('frame', frame);
-      events.emit('response');
+      events.emit('response', 'complete');
     }, 1);
   }
 
@@ -49,6 +49,7 @@ export function createFixedFrameClient(panel) {
       if (errorCode) throw createVncError(errorCode);
       isConnected = true;
       panel.dropConnection = () => disconnect(createVncError('connection-lost'));
+      panel.sendPartialUpdate = () => events.emit('response', 'partial');
       respond(FIXED_FRAME);
       return { name: panel.name, width: FIXED_FRAME.width, height: FIXED_FRAME.height };
     },

@@ -51,15 +51,16 @@ export async function serveViewer(
   }
 
   const pollTimer = setInterval(() => updates.sendPendingUpdate(), POLL_INTERVAL_MS);
-  const releaseAfterSilence = debounce(input.releaseAll, SILENCE_TIMEOUT_MS);
+  // Besides releasing held input, this discards input that TCP would deliver late.
+  const disconnectAfterSilence = debounce(() => socket.destroy(), SILENCE_TIMEOUT_MS);
   try {
     while (true) {
       handleMessage(await readClientMessage(readBytes));
-      releaseAfterSilence();
+      if (access === 'operate') disconnectAfterSilence();
     }
   } finally {
     clearInterval(pollTimer);
-    releaseAfterSilence.cancel();
+    disconnectAfterSilence.cancel();
     input.releaseAll();
   }
 }

@@ -47,7 +47,7 @@ function getTakeOverAction(context: ControlContext) {
 
 function getHeldNotice(state: StateOf<'held'>, { lease, t }: ControlContext): ViewerNotice {
   const { requester, isIdle } = state;
-  if (requester) {
+  if (requester && !isIdle) {
     const decline = () => lease.decline(requester.id).catch(showErrorToast);
     return {
       banner: { tone: 'warning', title: t('monitor.control.requested', { name: requester.name }) },

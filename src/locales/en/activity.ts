@@ -25,7 +25,7 @@ export const activity = {
     shareExpired: { label: 'Share expired', sentence: 'The share with {{subject}} expired' },
     deleted: { label: 'Panel deleted', sentence: '{{actor}} deleted the panel' },
     tookOver: { label: 'Took over', sentence: '{{actor}} took over control from {{subject}}' },
-    watched: { label: 'Watched', sentence: '{{actor}} watched the panel' },
+    watched: { label: 'Watched', sentence: '{{actor}} opened the live view' },
     operated: { label: 'Operated', sentence: '{{actor}} operated the panel' },
   },
   details: {

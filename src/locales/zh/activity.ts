@@ -19,7 +19,7 @@ export const activity = {
     shareExpired: { label: '共享到期', sentence: '对 {{subject}} 的共享已到期' },
     deleted: { label: '删除面板', sentence: '{{actor}} 删除了面板' },
     tookOver: { label: '接管控制', sentence: '{{actor}} 接管了 {{subject}} 的控制权' },
-    watched: { label: '查看', sentence: '{{actor}} 查看了面板' },
+    watched: { label: '查看', sentence: '{{actor}} 打开了实时画面' },
     operated: { label: '操作', sentence: '{{actor}} 操作了面板' },
   },
   details: {

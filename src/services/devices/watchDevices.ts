@@ -1,10 +1,12 @@
 import { query, where } from 'firebase/firestore';
 import { z } from 'zod';
 
+import { createExpiryFilter } from '@/fleet/expiryFilter';
 import type { FleetDocuments } from '@/fleet/fleetDevice';
 
 import { getCollectionRef } from '../firebase/documents';
 import { watchQueries } from '../firebase/listeners';
+import { getServerTime } from '../server/serverClock';
 import { watchWithOfflineCache } from '../storage/offlineCache';
 
 const savedDeviceSchema = z.object({
@@ -52,13 +54,18 @@ export function watchDevices(userId: string, onDocuments: (documents: FleetDocum
     sharedDevices: query(getCollectionRef('devices'), where('guestIds', 'array-contains', userId)),
     shares: query(getCollectionRef('shares'), where('guestId', '==', userId)),
   };
-  return watchWithOfflineCache(
+  const expiryFilter = createExpiryFilter(getServerTime, onDocuments);
+  const unsubscribe = watchWithOfflineCache(
     {
       userId,
       name: 'devices',
       schema: savedFleetSchema,
       watch: (onValue) => watchQueries(queries, onValue),
     },
-    onDocuments,
+    expiryFilter.update,
   );
+  return () => {
+    unsubscribe();
+    expiryFilter.stop();
+  };
 }

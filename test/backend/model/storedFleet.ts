@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { keyBy, mapValues, zipObject } from 'es-toolkit';
+import { compact, difference, keyBy, mapValues, zipObject } from 'es-toolkit';
 
 const COLLECTION_NAMES = [
   'devices',
@@ -9,6 +9,9 @@ const COLLECTION_NAMES = [
   'groupMembers',
   'groupMemberIndexes',
   'alarms',
+  'users',
+  'activity',
+  'vncSessions',
 ];
 
 export async function readStoredFleet(backend) {
@@ -50,6 +53,38 @@ export function assertInvariants({ devices, shares, units, groupMembers, groupMe
     groupMembers.map(({ id }) => id),
     'groupMemberIndexes must list exactly the group members',
   );
+}
+
+/** Checks that the activity log explains each owned device, and names no deleted account. */
+export function assertActivityInvariants({ devices, users, activity, vncSessions }) {
+  for (const { id, serial, ownerId, guestIds } of devices.filter((device) => device.ownerId)) {
+    const entries = activity.filter(({ deviceId }) => deviceId === id);
+    const countEntries = (...types) => entries.filter(({ type }) => types.includes(type)).length;
+    assert.equal(countEntries('added'), 1, 'a device must be added once');
+    assert.equal(
+      countEntries('shared') - countEntries('guestRemoved', 'guestLeft', 'shareExpired'),
+      guestIds.length,
+      'each added and each removed guest must have one entry',
+    );
+    assert.ok(
+      entries.some((entry) => entry.serial === serial),
+      'the current unit must have an entry',
+    );
+    assert.ok(
+      entries.some(
+        ({ type, actorId, subjectId }) =>
+          (type === 'added' && actorId === ownerId) ||
+          (type === 'transferred' && subjectId === ownerId),
+      ),
+      'the current owner must have an entry',
+    );
+  }
+  const namedUserIds = [
+    ...activity.flatMap(({ actorId, subjectId }) => [actorId, subjectId]),
+    ...vncSessions.map(({ occupantId }) => occupantId),
+  ];
+  const existingUserIds = users.map(({ id }) => id);
+  assert.deepEqual(difference(compact(namedUserIds), existingUserIds), []);
 }
 
 /** Returns the stored devices and alarms in the form of the model. */
