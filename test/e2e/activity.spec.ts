@@ -135,3 +135,20 @@ test('the CSV export holds the whole log, with a formula-like name as text', asy
   expect(rows).toHaveLength(602);
   expect(rows[0]).toMatchObject({ Event: 'Shared', By: 'Engineer', 'Affected user': "'=1+1" });
 });
+
+test('fault: a log that was opened offline loads when the server is back', async ({
+  backend,
+  openApp,
+}) => {
+  const { owner, device } = await createSharedDevice(backend);
+  const page = await openApp(owner, { path: `/devices/${device.id}` });
+  await expect(page.getByRole('button', { name: 'Activity' })).toBeVisible();
+  page.serverLink.cut();
+  await expect(page.getByRole('alert').filter({ hasText: 'Server unreachable' })).toBeVisible();
+  await page.getByRole('button', { name: 'Activity' }).tap();
+  await expect(page.getByText('Nothing saved yet')).toBeVisible();
+
+  page.serverLink.restore();
+
+  await expect(page.getByText('Engineer added the panel')).toBeVisible();
+});

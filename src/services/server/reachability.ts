@@ -31,8 +31,9 @@ export function watchReachability(onResult: (isReachable: boolean) => void): () 
     if (health.status === 'ok' && health.serverTime !== null) synchronizeClock(health.serverTime);
     isReachable = health.status === 'ok';
     needsReconnect = !isReachable;
-    onResult(isReachable);
+    // A reconnect rejects pending reads, so it precedes the reads that `onResult` causes.
     if (hasRecovered) await reconnectFirestore();
+    if (!isStopped) onResult(isReachable);
   }
 
   void pollHealth();
