@@ -9,9 +9,9 @@ import {
   signOut,
   submitForm,
   submitSignIn,
-  tapButton,
 } from './support/accountActions';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/getButton';
 
 const WRONG_CREDENTIALS = 'The phone number, e-mail or password is wrong.';
 
@@ -22,7 +22,7 @@ const ADD_MEMBER_BY_KIND = {
 
 /** Starts on the Account tab. The code arrives only if the server accepts the session. */
 async function requestPhoneChange(page, backend, phone, password) {
-  await tapButton(page, /^Phone/);
+  await getButton(page, /^Phone/).tap();
   await submitForm(page, { 'New mobile number': phone, 'Current password': password }, 'Send code');
   return readCode(backend, phone);
 }
@@ -30,11 +30,11 @@ async function requestPhoneChange(page, backend, phone, password) {
 async function expectAcceptedSession(page, backend, password) {
   await requestPhoneChange(page, backend, createPhone(), password);
   await expect(page.getByRole('timer')).toBeVisible();
-  await tapButton(page, 'Back');
+  await getButton(page, 'Back').tap();
 }
 
 async function changeEmail(page, backend, email, password) {
-  await tapButton(page, /^E-mail/);
+  await getButton(page, /^E-mail/).tap();
   await submitForm(
     page,
     { 'New e-mail address': email, 'Current password': password },
@@ -120,7 +120,7 @@ test("a guest's new username reaches the owner's guest list", async ({ backend, 
   const ownerPage = await openApp(owner, { path: `/devices/${device.id}/guests` });
   const guestPage = await openApp(guest, { path: '/account' });
 
-  await tapButton(guestPage, /Edit username and company/);
+  await getButton(guestPage, /Edit username and company/).tap();
   await submitForm(guestPage, { Username: ' Shift  Lead ', Company: 'North Plant' }, 'Save');
 
   await expect(guestPage.getByRole('button', { name: 'Shift Lead' })).toContainText('North Plant');
@@ -169,20 +169,20 @@ test('team: an owner transfers one panel, deletes the account, and becomes anony
   await expect(guestPage.getByRole('button', { name: 'Mixer' })).toBeVisible();
   const page = await openApp(owner, { path: '/account' });
 
-  await tapButton(page, 'Delete account');
+  await getButton(page, 'Delete account').tap();
   await submitForm(page, { 'Current password': owner.password }, 'Continue');
   await expect(page.getByText('The 2 panels that you own will be deleted too')).toBeVisible();
 
-  await tapButton(page, /^Filler/);
+  await getButton(page, /^Filler/).tap();
   await page.getByRole('radio', { name: 'Shift Lead' }).tap();
-  await tapButton(page, 'Transfer ownership');
-  await tapButton(page.getByRole('dialog'), 'Continue');
+  await getButton(page, 'Transfer ownership').tap();
+  await getButton(page.getByRole('dialog'), 'Continue').tap();
   await page.getByRole('checkbox', { name: 'I give up ownership' }).tap();
-  await tapButton(page.getByRole('dialog'), 'Transfer');
+  await getButton(page.getByRole('dialog'), 'Transfer').tap();
   await expect(page.getByText('The panel that you own will be deleted too')).toBeVisible();
 
-  await tapButton(page, 'Delete account');
-  await tapButton(page.getByRole('dialog'), 'Delete');
+  await getButton(page, 'Delete account').tap();
+  await getButton(page.getByRole('dialog'), 'Delete').tap();
   await expectSignInScreen(page);
   await expect(page.getByText('Your sign-in has expired')).toBeHidden();
   await submitSignIn(page, owner.email, owner.password);

@@ -2,12 +2,12 @@ import { expect, test } from './support/fixtures';
 import {
   enterLabel,
   getAddPath,
-  getButton,
   getDeviceRow,
   getDeviceRows,
   getVisibleText,
   submitDeviceName,
 } from './support/fleetScreens';
+import { getButton } from './support/getButton';
 
 test('acceptance 3: a user without devices sees the empty state', async ({ backend, openApp }) => {
   const page = await openApp(await backend.addMember('Owner'));

@@ -2,13 +2,13 @@ import { expect, test } from './support/fixtures';
 import {
   chooseMenuItem,
   createSharedDevice,
-  getButton,
   getDeviceRow,
   getDialog,
   getVisibleText,
   prepareReplace,
 } from './support/fleetScreens';
 import { openVnc } from './support/liveView';
+import { getButton } from './support/getButton';
 
 test('acceptance 8: Replace changes the serial and keeps name, notes, groups and guests', async ({
   backend,

@@ -5,7 +5,8 @@ import { ALL_RIGHTS } from '@/shared/rights';
 import { raiseCustomAlarm } from '../../functions/src/alarms/raiseCustomAlarm';
 import { writeFleet } from '../support/writeFleet';
 import { expect, test } from './support/fixtures';
-import { getButton, getDeviceRow, getDeviceRows, getVisibleText } from './support/fleetScreens';
+import { getDeviceRow, getDeviceRows, getVisibleText } from './support/fleetScreens';
+import { getButton } from './support/getButton';
 
 async function createMixedFleet(backend) {
   const user = await backend.addMember('Service Engineer');

@@ -7,11 +7,11 @@ import { expect, test } from './support/fixtures';
 import {
   createSharedDevice,
   getAddPath,
-  getButton,
   getVisibleText,
   prepareReplace,
   prepareTransfer,
 } from './support/fleetScreens';
+import { getButton } from './support/getButton';
 
 /** Each fault takes over the route of one request. `isDelivered` says if the server gets it. */
 const FAULTS = [

@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 
 import { expect, test } from './support/fixtures';
-import { createSharedPanel, expectText, getButton, setAppVisible } from './support/liveView';
+import { createSharedPanel, expectText, setAppVisible } from './support/liveView';
 import { saveLocalPanels } from './support/savedLocalPanels';
+import { getButton } from './support/getButton';
 
 async function openLocalGrid({ backend, startPanel, openApp }, panelCount) {
   const panels = [];

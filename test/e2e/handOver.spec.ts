@@ -2,12 +2,12 @@ import { expect, test } from './support/fixtures';
 import {
   createSharedPanel,
   expectText,
-  getButton,
   getPicture,
   getPressStates,
   holdJog,
   openVnc,
 } from './support/liveView';
+import { getButton } from './support/getButton';
 
 test('team: the occupant declines a request for control, then gives it', async ({
   backend,

@@ -7,7 +7,6 @@ import {
   createSharedPanel,
   createTouchScreen,
   expectText,
-  getButton,
   getPicture,
   getPressStates,
   holdJog,
@@ -16,6 +15,7 @@ import {
   START,
 } from './support/liveView';
 import { saveLocalPanels } from './support/savedLocalPanels';
+import { getButton } from './support/getButton';
 
 const RED_THEN_BLUE = [
   [255, 0, 0, 255],

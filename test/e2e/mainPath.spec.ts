@@ -1,9 +1,10 @@
 import { LOOPBACK_HOST, PORTS } from '../../dev/config';
 import { CONTROLS, SCREEN_SIZE } from '../../dev/panels/hmi/layout';
-import { signIn, submitForm, tapButton } from './support/accountActions';
+import { signIn, submitForm } from './support/accountActions';
 import { expect, test } from './support/fixtures';
 import { getDeviceRow, getVisibleText, submitDeviceName } from './support/fleetScreens';
 import { createTouchScreen, expectText, getPicture, readPngColor, START } from './support/liveView';
+import { getButton } from './support/getButton';
 
 const DEVICE_NAME = 'Syrup room';
 
@@ -28,19 +29,19 @@ test('an engineer signs in, adds a panel and starts its machine', async ({
   const page = await openApp();
 
   await test.step('Server Settings', async () => {
-    await tapButton(page, /^Server Settings/);
+    await getButton(page, /^Server Settings/).tap();
     await submitForm(page, { Host: LOOPBACK_HOST, 'Custom port': String(PORTS.gateway) }, 'Test');
     await expectText(page, 'Connection successful');
-    await tapButton(page, 'Save');
+    await getButton(page, 'Save').tap();
   });
 
   await test.step('Sign In', () => signIn(page, engineer.email, engineer.password));
 
   await test.step('Scan', async () => {
     camera.showLabel(unit);
-    await tapButton(page, 'Scan QR');
+    await getButton(page, 'Scan QR').tap();
     await submitDeviceName(page, DEVICE_NAME);
-    await tapButton(page, 'Done');
+    await getButton(page, 'Done').tap();
     await expect(getDeviceRow(page, DEVICE_NAME)).toHaveAccessibleName(/Offline/);
   });
 
@@ -54,7 +55,7 @@ test('an engineer signs in, adds a panel and starts its machine', async ({
   });
 
   await test.step('VNC', async () => {
-    await tapButton(page, 'VNC');
+    await getButton(page, 'VNC').tap();
     await expectText(page, 'In control');
     await expect.poll(() => isStopButtonRed(page)).toBe(true);
 

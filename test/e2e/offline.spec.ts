@@ -2,7 +2,6 @@ import { expect, test } from './support/fixtures';
 import {
   chooseMenuItem,
   createSharedDevice,
-  getButton,
   getDeviceRow,
   getDeviceRows,
   getDialog,
@@ -10,6 +9,7 @@ import {
   waitForSavedList,
 } from './support/fleetScreens';
 import { setAppVisible } from './support/liveView';
+import { getButton } from './support/getButton';
 
 function getOfflineBanner(page) {
   return getVisibleText(page, 'Server unreachable');

@@ -10,9 +10,9 @@ import {
   signIn,
   submitForm,
   submitSignIn,
-  tapButton,
 } from './support/accountActions';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/getButton';
 
 function requestEmailCode(page, email) {
   return submitForm(page, { 'E-mail address': email }, 'Send code');
@@ -30,7 +30,7 @@ test('acceptance 2: registering by e-mail with a valid code creates the account 
   const email = createEmail();
   const page = await openApp();
 
-  await tapButton(page, 'Register');
+  await getButton(page, 'Register').tap();
   await requestEmailCode(page, `  ${email.toUpperCase()} `);
   await submitRegistration(page, await readCode(backend, email));
 
@@ -78,11 +78,11 @@ test('a code can be resent when the countdown has ended', async ({ backend, open
   const callEarlier = createCaller({ ...backend.context, clock: earlierClock });
   await callEarlier('requestCode', { identifier: email, purpose: 'register', language: 'en' });
 
-  await tapButton(page, 'Send code');
+  await getButton(page, 'Send code').tap();
   await expect(page.getByRole('timer')).toHaveText(/^Resend in 1?\d s$/);
   expect(await backend.readOutbox(email)).toHaveLength(1);
 
-  await tapButton(page, 'Resend code');
+  await getButton(page, 'Resend code').tap();
   await expect(page.getByRole('timer')).toHaveText(/^Resend in [4-6]\d s$/);
   expect(await backend.readOutbox(email)).toHaveLength(2);
 });
@@ -98,7 +98,7 @@ test('an account made without a code cannot sign in, and its address can still r
   await submitSignIn(page, email, 'other-password-1');
   await expect(page.getByText('This registration was not finished.')).toBeVisible();
 
-  await tapButton(page, 'Register');
+  await getButton(page, 'Register').tap();
   await requestEmailCode(page, email);
   await submitRegistration(page, await readCode(backend, email));
   await expectSignInScreen(page);

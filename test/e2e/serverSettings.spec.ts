@@ -3,15 +3,10 @@ import { createServer } from 'node:net';
 import { PORTS } from '../../dev/config';
 import { listen } from '../../dev/listen';
 import { relaySocket } from '../../dev/relaySocket';
-import {
-  expectSignInScreen,
-  getField,
-  signIn,
-  submitForm,
-  tapButton,
-} from './support/accountActions';
+import { expectSignInScreen, getField, signIn, submitForm } from './support/accountActions';
 import { expect, test } from './support/fixtures';
 import { SECOND_HOST, serveSecondServer } from './support/secondServer';
+import { getButton } from './support/getButton';
 
 test('acceptance 1: on a fresh install, Test reports success and the host and port outlast a restart', async ({
   openApp,
@@ -20,15 +15,15 @@ test('acceptance 1: on a fresh install, Test reports success and the host and po
   const port = String(gatewayRelay.port);
   const page = await openApp();
 
-  await tapButton(page, /^Server Settings/);
+  await getButton(page, /^Server Settings/).tap();
   await submitForm(page, { Host: 'localhost', 'Custom port': port }, 'Test');
   await expect(page.getByText('Connection successful')).toBeVisible();
-  await tapButton(page, 'Save');
+  await getButton(page, 'Save').tap();
   await expectSignInScreen(page);
 
   gatewayRelay.close();
   await page.goto('/');
-  await tapButton(page, /^Server Settings/);
+  await getButton(page, /^Server Settings/).tap();
   await expect(getField(page, 'Host')).toHaveValue('localhost');
   await expect(getField(page, 'Custom port')).toHaveValue(port);
 });
@@ -38,7 +33,7 @@ test('a failed Test says why', async ({ backend, openApp }) => {
   await serveSecondServer(page, backend);
 
   page.serverLink.cut();
-  await tapButton(page, 'Test');
+  await getButton(page, 'Test').tap();
   await expect(page.getByText('No answer')).toBeVisible();
 
   await submitForm(page, { Host: `localhost:${PORTS.app}` }, 'Test');
@@ -73,10 +68,10 @@ test('F5: after a switch of server, nothing of the first shows and "unknown seri
   await secondServer.context.collections.users.doc(member.id).set(profile);
 
   await page.getByRole('tab', { name: 'Account' }).tap();
-  await tapButton(page, /^Server Settings/);
+  await getButton(page, /^Server Settings/).tap();
   await submitForm(page, { Host: `https://${SECOND_HOST}:8443/` }, 'Save');
   await expect(page.getByRole('dialog')).toContainText(secondServer.projectId);
-  await tapButton(page, 'Switch server');
+  await getButton(page, 'Switch server').tap();
   await signIn(page, member.email, member.password);
 
   await expect(page.getByText("No devices yet — scan a panel's QR code.")).toBeVisible();

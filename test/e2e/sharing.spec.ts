@@ -5,13 +5,13 @@ import { expect, test } from './support/fixtures';
 import {
   chooseMenuItem,
   createSharedDevice,
-  getButton,
   getDeviceRow,
   getDialog,
   getVisibleText,
   prepareTransfer,
 } from './support/fleetScreens';
 import { createTouchScreen, expectText, START } from './support/liveView';
+import { getButton } from './support/getButton';
 
 async function openUnsharedDevice(backend, openApp) {
   const owner = await backend.addMember('Service Engineer');

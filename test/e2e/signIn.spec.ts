@@ -10,9 +10,9 @@ import {
   signOut,
   submitForm,
   submitSignIn,
-  tapButton,
 } from './support/accountActions';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/getButton';
 
 const EXPIRED_NOTICE = 'Your sign-in has expired. Sign in again.';
 
@@ -64,8 +64,8 @@ test('a forgotten password is reset with a code', async ({ backend, openApp }) =
   await submitSignIn(page, email, 'forgotten');
   await expect(page.getByText('The phone number, e-mail or password is wrong.')).toBeVisible();
 
-  await tapButton(page, 'Forgot password?');
-  await tapButton(page, 'Send code');
+  await getButton(page, 'Forgot password?').tap();
+  await getButton(page, 'Send code').tap();
   const code = await readCode(backend, email);
   await submitForm(page, { Code: code, 'New password': NEW_PASSWORD }, 'Set new password');
 
@@ -97,7 +97,7 @@ test('a revoked session is refused at its next call and goes to Sign In', async 
     const { tokensValidAfterTime, metadata } = await backend.context.auth.getUser(member.id);
     expect(tokensValidAfterTime).not.toBe(metadata.lastSignInTime);
   }).toPass();
-  await tapButton(page, 'Add panel');
+  await getButton(page, 'Add panel').tap();
 
   await expectSignInScreen(page);
   await expect(page.getByText(EXPIRED_NOTICE)).toBeVisible();
@@ -133,7 +133,7 @@ test("a label's link that is opened while signed out continues after sign-in", a
 
   await submitSignIn(page, member.email, member.password);
   await submitForm(page, { Name: 'Line 1' }, 'Add panel');
-  await tapButton(page, 'Done');
+  await getButton(page, 'Done').tap();
 
   await expectDevicesTab(page);
   await expect(page.getByRole('button', { name: serial })).toBeVisible();

@@ -5,7 +5,6 @@ import {
   createTouchScreen,
   expectPressedControl,
   expectText,
-  getButton,
   getPicture,
   getPressStates,
   holdJog,
@@ -13,6 +12,7 @@ import {
   setAppVisible,
   START,
 } from './support/liveView';
+import { getButton } from './support/getButton';
 
 test('acceptance 11: a second user who opens VNC sees "Occupied: <username>"', async ({
   backend,

@@ -2,12 +2,12 @@ import { expect, test } from './support/fixtures';
 import {
   createSharedPanel,
   expectText,
-  getButton,
   getPressStates,
   holdJog,
   openVnc,
   START,
 } from './support/liveView';
+import { getButton } from './support/getButton';
 
 const HOUR_MS = 60 * 60 * 1000;
 const LEASE_EXPIRY = { timeout: 45_000 };

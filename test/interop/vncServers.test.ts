@@ -55,7 +55,7 @@ async function assertPictureConverges(viewer, server, maxChannelError = 0) {
 }
 
 /** The reply also shows that the server has processed every earlier message. */
-async function assertProbeIsAnswered(viewer) {
+async function waitForProbeResponse(viewer) {
   const previousCount = viewer.responseCount;
   viewer.client.sendProbe();
   await waitUntil(() => viewer.responseCount > previousCount);
@@ -88,8 +88,8 @@ for (const serverName of VNC_SERVER_NAMES) {
       test(`answers a probe of a static screen at an update interval of ${intervalMs} ms`, async (t) => {
         const viewer = await connectViewer(t, server);
         viewer.client.setUpdateInterval(intervalMs);
-        await assertProbeIsAnswered(viewer);
-        await assertProbeIsAnswered(viewer);
+        await waitForProbeResponse(viewer);
+        await waitForProbeResponse(viewer);
       });
     }
 
@@ -150,7 +150,7 @@ for (const serverName of VNC_SERVER_NAMES) {
         watcher.client.sendPointer(100, 150, true);
         watcher.client.sendPointer(100, 150, false);
         typeKey(watcher, KEYSYMS.a);
-        await assertProbeIsAnswered(watcher);
+        await waitForProbeResponse(watcher);
 
         typeKey(await connectViewer(t, server), KEYSYMS.z);
         await waitUntil(() => getEvents().includes('KeyRelease z'));

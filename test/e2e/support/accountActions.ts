@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
+import { getButton } from './getButton';
 
 export const NEW_PASSWORD = 'new-password-2';
 
@@ -20,14 +21,10 @@ export function getField(page, label) {
   return page.getByRole('textbox', { name: label, exact: true });
 }
 
-export function tapButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).tap();
-}
-
 /** Fills the fields that `textByLabel` names, then taps the button `submitLabel`. */
 export async function submitForm(page, textByLabel, submitLabel) {
   for (const [label, text] of Object.entries(textByLabel)) await getField(page, label).fill(text);
-  await tapButton(page, submitLabel);
+  await getButton(page, submitLabel).tap();
 }
 
 export function expectSignInScreen(page) {
@@ -49,7 +46,7 @@ export async function signIn(page, identifier, password) {
 
 export async function signOut(page) {
   await page.getByRole('tab', { name: 'Account' }).tap();
-  await tapButton(page, 'Sign Out');
-  await tapButton(page.getByRole('dialog'), 'Sign Out');
+  await getButton(page, 'Sign Out').tap();
+  await getButton(page.getByRole('dialog'), 'Sign Out').tap();
   await expectSignInScreen(page);
 }

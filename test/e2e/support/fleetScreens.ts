@@ -1,9 +1,6 @@
 /** Steps and locators for Devices, Scan, Device Detail and the owner's screens. */
 import { expect } from '@playwright/test';
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton } from './getButton';
 
 /** Skips the screens that the open one covers, which stay in the document. */
 export function getVisibleText(page, text) {

@@ -8,8 +8,6 @@ export const START = getCenter(CONTROLS.start);
 export const JOG = getCenter(CONTROLS.jog);
 
 export const getPicture = (page) => page.getByRole('img', { name: 'Panel screen' });
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
 export function expectText(page, text, options = {}) {
   const locator = page.getByText(text, { exact: true }).filter({ visible: true });
   return expect(locator).toBeVisible(options);

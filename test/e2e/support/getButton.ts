@@ -1,0 +1,3 @@
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
