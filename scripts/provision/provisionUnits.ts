@@ -48,16 +48,22 @@ async function readResumedBatch(path: string, serials: string[], newSerials: str
   return batch;
 }
 
-function assertCredentialsMatch(batch: UnitCredentials[], registered: Map<string, Unit>): void {
-  for (const { serial, key, secret } of batch) {
+function assertSecretsMatch(batch: UnitCredentials[], registered: Map<string, Unit>): void {
+  for (const { serial, secret } of batch) {
     const unit = registered.get(serial);
-    if (unit && !(matchesHash(key, unit.keyHash) && matchesHash(secret, unit.secretHash))) {
+    if (unit && !matchesHash(secret, unit.secretHash)) {
       throw new Error(
-        `${serial} is registered with other credentials than those in units.csv. ` +
+        `${serial} is registered with another secret than the one in units.csv. ` +
           'Delete its row there and repeat the command.',
       );
     }
   }
+}
+
+/** Returns false for a unit whose label has been reissued since its batch was written. */
+function hasCurrentKey({ serial, key }: UnitCredentials, registered: Map<string, Unit>): boolean {
+  const unit = registered.get(serial);
+  return !unit || matchesHash(key, unit.keyHash);
 }
 
 async function registerUnits(
@@ -95,12 +101,13 @@ export async function provisionUnits(
   const batch = isResumed
     ? await readResumedBatch(factoryPath, serials, newSerials)
     : newSerials.map(generateCredentials);
-  assertCredentialsMatch(batch, registered);
+  assertSecretsMatch(batch, registered);
 
   if (batch.length > 0) {
-    reportProgress(`Writing ${batch.length} labels`);
+    const labels = batch.filter((unit) => hasCurrentKey(unit, registered));
+    reportProgress(`Writing ${labels.length} labels`);
     if (!isResumed) await writeSecretFile(factoryPath, formatFactoryFile(batch));
-    await writeSecretFile(join(outputDirectory, 'labels.html'), renderLabelSheet(batch));
+    await writeSecretFile(join(outputDirectory, 'labels.html'), renderLabelSheet(labels));
     const newUnits = batch.filter(({ serial }) => !registered.has(serial));
     await registerUnits(context, newUnits, reportProgress);
   }

@@ -4,11 +4,20 @@ import { test } from 'node:test';
 import { freeUnit } from '../../functions/src/devices/freeUnit';
 import { createSharedDevice } from './support/sharedDevice';
 
-test('the same label adds a new device, so the next owner inherits nothing', async () => {
+test('the same label adds a new device', async () => {
   const { owner, guest, device } = await createSharedDevice();
   await owner.call('deleteDevice', { deviceId: device.id });
   const { deviceId } = await guest.call('addDevice', device);
   assert.notEqual(deviceId, device.id);
+});
+
+test("a freed unit keeps neither the previous owner's position nor their addresses", async () => {
+  const { backend, owner, device } = await createSharedDevice();
+  const reportedFields = { lat: 48, lng: 11, vnc: { hosts: ['192.0.2.10'] } };
+  await backend.context.collections.units.doc(device.serial).update(reportedFields);
+  await owner.call('deleteDevice', { deviceId: device.id });
+  const { lat, lng, vnc } = await backend.readDocument(`units/${device.serial}`);
+  assert.deepEqual([lat, lng, vnc], [null, null, null]);
 });
 
 test('a deleted device keeps neither its owner nor the text that they entered', async () => {

@@ -175,5 +175,5 @@ test('a resumed batch names a unit that another batch registered in between', as
   const { provision, directory } = createWorkspace();
   await interruptProvisioning(t, provision);
   await provision(['PH0001'], { outputDirectory: join(directory, 'other') });
-  await assert.rejects(provision(['PH0001']), /PH0001 is registered with other credentials/);
+  await assert.rejects(provision(['PH0001']), /PH0001 is registered with another secret/);
 });

@@ -81,3 +81,13 @@ test('a wrong key is refused', async () => {
   const { newUnit, replaceUnit } = await createFixture();
   await assert.rejects(replaceUnit({ ...newUnit, key: 'WRONGKEY1' }), { code: 'wrong-key' });
 });
+
+test('replacing an offline unit with an online one raises an online alarm', async () => {
+  const { backend, newUnit, replaceUnit } = await createFixture({ online: true });
+  await replaceUnit(newUnit);
+  const alarms = await backend.readCollection('alarms');
+  assert.deepEqual(
+    alarms.map(({ type, serial }) => [type, serial]),
+    [['online', newUnit.serial]],
+  );
+});

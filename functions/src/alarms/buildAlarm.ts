@@ -6,7 +6,7 @@ import type { Alarm } from '@/shared/documents/alarm';
 
 import type { DatabaseContext } from '../context';
 import { getEffectiveRights } from '../devices/access';
-import type { BoundDevice } from '../units/boundDevices';
+import type { DeviceState } from '../devices/deviceState';
 
 const ALARM_ID_NAMESPACE = '6f1c1f0e-52b7-4c5e-9d0a-3b8e7a41c9d2';
 
@@ -16,8 +16,9 @@ interface AlarmEvent extends Pick<Alarm<Timestamp>, 'type' | 'raisedAt'> {
   text?: string;
 }
 
-function getRecipientIds({ snapshot, shares }: BoundDevice, now: number): string[] {
-  const device = snapshot.data();
+type AlarmSource = Pick<DeviceState, 'deviceId' | 'device' | 'shares'>;
+
+function getRecipientIds({ device, shares }: AlarmSource, now: number): string[] {
   const guestIds = shares
     .filter((share) => getEffectiveRights(share.guestId, device, share, now).canReceiveAlarms)
     .map((share) => share.guestId);
@@ -27,19 +28,19 @@ function getRecipientIds({ snapshot, shares }: BoundDevice, now: number): string
 /** The same event always gets the same `ref`, so `create` stores it at most once. */
 export function buildAlarm(
   { collections }: DatabaseContext,
-  device: BoundDevice,
+  source: AlarmSource,
   { type, eventKey, raisedAt, text = '' }: AlarmEvent,
 ) {
-  const { name, serial, pushEnabled } = device.snapshot.data();
+  const { name, serial, pushEnabled } = source.device;
   const alarmId = uuidV5(`${serial}:${type}:${eventKey}`, ALARM_ID_NAMESPACE);
   const data: Alarm<Timestamp> = {
-    deviceId: device.snapshot.id,
+    deviceId: source.deviceId,
     deviceName: name,
     serial,
     type,
     text,
     raisedAt,
-    recipientIds: getRecipientIds(device, raisedAt.toMillis()),
+    recipientIds: getRecipientIds(source, raisedAt.toMillis()),
     pushEnabled,
     acknowledgement: null,
   };

@@ -1,4 +1,5 @@
 import type { DocumentReference, Timestamp } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
 
 import { AppError } from '@/shared/errors';
 
@@ -44,10 +45,12 @@ async function executeAndRecord(
     await ref.delete();
     throw error;
   });
-  await ref.set({
+  const record = {
     resultJson: JSON.stringify(result ?? null),
     expiresAt: getTimestamp(context, RESULT_RETENTION_MS),
-  });
+  };
+  // The operation has succeeded, so the caller gets its result in any case.
+  await ref.set(record).catch((error: unknown) => logger.error('Cannot store a result', error));
   return result;
 }
 

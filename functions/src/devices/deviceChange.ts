@@ -14,6 +14,9 @@ import { deleteMember, getMemberIndexRef } from '../groups/groupMembers';
 import { hasAccess } from './access';
 import type { DeviceState } from './deviceState';
 
+/** The reported position and addresses would show the next owner the previous owner's site. */
+const UNBOUND_UNIT_FIELDS = { deviceId: null, lat: null, lng: null, vnc: null };
+
 /** What an operation changes on one device. `writeDeviceChange` derives everything else. */
 export interface DeviceChange {
   fields?: Partial<Omit<Device<Timestamp>, 'guestIds' | 'revocationPending'>>;
@@ -83,7 +86,7 @@ export function writeDeviceChange(
   if (isUnbound || isPasswordRevoked(previous, { device, shares })) {
     device.revocationPending = true;
     transaction.update(collections.units.doc(previous.device.serial), {
-      deviceId: isUnbound ? null : deviceId,
+      ...(isUnbound && UNBOUND_UNIT_FIELDS),
       epoch: FieldValue.increment(1),
     });
   }

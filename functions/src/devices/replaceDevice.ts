@@ -1,7 +1,9 @@
 import { AppError } from '@/shared/errors';
 
 import { readActor } from '../activity/namedUser';
+import { buildAlarm } from '../alarms/buildAlarm';
 import type { Handler } from '../api/handler';
+import { getTimestamp } from '../context';
 import { writeDeviceChange } from './deviceChange';
 import { readDeviceStates } from './deviceState';
 import { verifyLabel } from './verifyLabel';
@@ -28,5 +30,11 @@ export const replaceDevice: Handler<'replaceDevice'> = async (context, { deviceI
       fields: { serial, online: unit.online, onlineSince: unit.onlineSince, lat, lng },
       activity: [{ event: { type: 'replaced', serial, previousSerial: device.serial }, actor }],
     });
+
+    if (unit.online === device.online) return;
+    const type = unit.online ? 'online' : 'offline';
+    const event = { type, eventKey: context.requestId, raisedAt: getTimestamp(context) } as const;
+    const alarm = buildAlarm(context, { ...state, device: { ...device, serial } }, event);
+    transaction.create(alarm.ref, alarm.data);
   });
 };

@@ -10,6 +10,8 @@ import type { UnitSnapshot } from './unit';
 
 export interface BoundDevice {
   snapshot: Snapshot<Device<Timestamp>>;
+  deviceId: string;
+  device: Device<Timestamp>;
   shares: Share<Timestamp>[];
 }
 
@@ -34,7 +36,12 @@ export async function readBoundDevices(
   return new Map(
     devices.map((snapshot) => [
       snapshot.data().serial,
-      { snapshot, shares: sharesByDeviceId[snapshot.id] ?? [] },
+      {
+        snapshot,
+        deviceId: snapshot.id,
+        device: snapshot.data(),
+        shares: sharesByDeviceId[snapshot.id] ?? [],
+      },
     ]),
   );
 }
