@@ -28,6 +28,7 @@ const IMPORT_ZONES = [
   { target: './functions/src', from: './functions/adapters' },
   { target: './modules', from: './src', except: ['./platform'] },
   { target: './modules', from: './functions' },
+  { target: './scripts', from: './src', except: ['./shared', './platform'] },
   { target: './scripts', from: ['./dev', './test', './bench'] },
 ];
 
@@ -89,7 +90,7 @@ export default defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*'] }],
-      'no-restricted-globals': ['error', 'Buffer', 'process', 'window', 'document'],
+      'no-restricted-globals': ['error', '__DEV__', 'Buffer', 'process', 'window', 'document'],
     },
   },
 ]);

@@ -21,7 +21,7 @@ async function openPacedConnection(t, intervalMs) {
   return connection;
 }
 
-async function answerProbe(t, ...rectangles) {
+async function respondToProbe(t, ...rectangles) {
   const connection = await openPacedConnection(t, 1000);
   connection.client.sendProbe();
   connection.send(encodeUpdate(...rectangles));
@@ -63,23 +63,26 @@ test('removing the interval sends a deferred request at once', async (t) => {
 });
 
 test('a probe bypasses the interval, and the paced request follows its reply', async (t) => {
-  const { writes } = await answerProbe(t, UNCHANGED_PROBE_PIXEL);
+  const { writes } = await respondToProbe(t, UNCHANGED_PROBE_PIXEL);
   assert.deepEqual(writes, [PROBE_REQUEST]);
   t.mock.timers.tick(1000);
   assert.deepEqual(writes, [PROBE_REQUEST, INCREMENTAL_REQUEST]);
 });
 
 test('the reply to a probe of a static screen is a response without a frame', async (t) => {
-  const { responseCount, frames } = await answerProbe(t, UNCHANGED_PROBE_PIXEL);
+  const { responseCount, frames } = await respondToProbe(t, UNCHANGED_PROBE_PIXEL);
   assert.deepEqual([responseCount, frames.length], [1, 0]);
 });
 
 test('the reply to a probe emits a frame if the probed pixel changed', async (t) => {
-  const { frames } = await answerProbe(t, encodeRectangle([0, 0, 1, 1], Encoding.Raw, '00ff0000'));
+  const { frames } = await respondToProbe(
+    t,
+    encodeRectangle([0, 0, 1, 1], Encoding.Raw, '00ff0000'),
+  );
   assert.equal(frames.length, 1);
 });
 
 test('the reply to a probe emits a frame if it includes another change', async (t) => {
-  const { frames } = await answerProbe(t, CHANGED_PIXEL, UNCHANGED_PROBE_PIXEL);
+  const { frames } = await respondToProbe(t, CHANGED_PIXEL, UNCHANGED_PROBE_PIXEL);
   assert.equal(frames.length, 1);
 });

@@ -6,9 +6,9 @@ import { httpsCallable } from 'firebase/functions';
 import { v5 as uuidV5 } from 'uuid';
 
 import type { FirebaseServices } from '@/platform/firebaseWiring';
-import { getApiErrorDetails } from '@/services/firebase/convertError';
 import type { ApiRequest, OperationInput, OperationOutput } from '@/shared/api/operations';
 import type { Project } from '@/shared/documents/project';
+import { getApiErrorDetails } from '@/shared/errors';
 
 const PROJECT_ID_NAMESPACE = 'b0d1f7a4-8c35-4e0b-a6f2-5d97c3e41a68';
 

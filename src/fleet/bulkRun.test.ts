@@ -22,8 +22,8 @@ function createRun(deviceCount) {
 }
 
 /** Answers the next request. A device without an entry in `errors` succeeds. */
-function answerNextRequest(run, errors = []) {
-  const [request] = run.unansweredRequests;
+function resolveNextRequest(run, errors = []) {
+  const [request] = run.pendingRequests;
   const results = request.deviceIds.map((deviceId, index) => ({
     deviceId,
     error: errors[index] ?? null,
@@ -32,7 +32,7 @@ function answerNextRequest(run, errors = []) {
 }
 
 function failNextRequest(run, code) {
-  return recordInterruption(run, run.unansweredRequests[0], new AppError(code));
+  return recordInterruption(run, run.pendingRequests[0], new AppError(code));
 }
 
 function countStatuses({ items }) {
@@ -40,17 +40,17 @@ function countStatuses({ items }) {
 }
 
 test('250 devices are sent in three requests', () => {
-  const sizes = createRun(250).unansweredRequests.map(({ deviceIds }) => deviceIds.length);
+  const sizes = createRun(250).pendingRequests.map(({ deviceIds }) => deviceIds.length);
   assert.deepEqual(sizes, [100, 100, 50]);
 });
 
 test('a refused device counts as skipped, and a failed one as remaining', () => {
-  const run = answerNextRequest(createRun(4), ['not-owner', 'not-guest', 'internal']);
+  const run = resolveNextRequest(createRun(4), ['not-owner', 'not-guest', 'internal']);
   assert.deepEqual(countResults(run), { doneCount: 1, skippedCount: 2, remainingCount: 1 });
 });
 
 test('failed and skipped devices are listed before the done ones', () => {
-  const { items } = answerNextRequest(createRun(3), [null, 'not-owner', 'internal']);
+  const { items } = resolveNextRequest(createRun(3), [null, 'not-owner', 'internal']);
   assert.deepEqual(
     sortByStatus(items).map(({ status }) => status),
     ['failed', 'notOwner', 'done'],
@@ -58,12 +58,12 @@ test('failed and skipped devices are listed before the done ones', () => {
 });
 
 test('a lost response leaves its devices not confirmed and the later ones not sent', () => {
-  const run = failNextRequest(answerNextRequest(createRun(250)), 'not-confirmed');
+  const run = failNextRequest(resolveNextRequest(createRun(250)), 'not-confirmed');
   assert.deepEqual(countStatuses(run), { done: 100, notConfirmed: 100, notSent: 50 });
 });
 
 test('a request that could not be sent leaves no device unconfirmed', () => {
-  const run = failNextRequest(answerNextRequest(createRun(250)), 'offline');
+  const run = failNextRequest(resolveNextRequest(createRun(250)), 'offline');
   assert.deepEqual(countStatuses(run), { done: 100, notSent: 150 });
 });
 
@@ -76,14 +76,14 @@ test('a lost response to the first request does not reject the run', () => {
 });
 
 test('a retry repeats the unanswered requests with their ids', () => {
-  const run = answerNextRequest(createRun(250));
+  const run = resolveNextRequest(createRun(250));
   const retry = prepareRetry(failNextRequest(run, 'not-confirmed'), randomUUID);
-  assert.deepEqual(retry.unansweredRequests, run.unansweredRequests);
+  assert.deepEqual(retry.pendingRequests, run.pendingRequests);
 });
 
 test('a retry sends only the failed devices of an answered request, with a new id', () => {
-  const run = answerNextRequest(createRun(3), ['not-owner', 'internal']);
-  assert.deepEqual(prepareRetry(run, () => 'new-id').unansweredRequests, [
+  const run = resolveNextRequest(createRun(3), ['not-owner', 'internal']);
+  assert.deepEqual(prepareRetry(run, () => 'new-id').pendingRequests, [
     { requestId: 'new-id', deviceIds: ['device-1'] },
   ]);
 });

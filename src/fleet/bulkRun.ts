@@ -37,7 +37,7 @@ export interface BulkRun {
   action: BulkAction;
   items: BulkItem[];
   /** A retry sends these with the same ids, so that the server runs none of them twice. */
-  unansweredRequests: BulkRequest[];
+  pendingRequests: BulkRequest[];
   /** The failure of a whole request, which interrupted the run; otherwise null. */
   error: unknown;
 }
@@ -65,7 +65,7 @@ export function createBulkRun(
   createId: () => string,
 ): BulkRun {
   const items = devices.map((device): BulkItem => ({ device, status: 'waiting' }));
-  return { action, items, unansweredRequests: buildRequests(items, createId), error: null };
+  return { action, items, pendingRequests: buildRequests(items, createId), error: null };
 }
 
 export function recordResults(run: BulkRun, request: BulkRequest, results: BulkResult[]): BulkRun {
@@ -73,7 +73,7 @@ export function recordResults(run: BulkRun, request: BulkRequest, results: BulkR
   return {
     ...run,
     items: mapStatuses(run, ({ device, status }) => statuses.get(device.id) ?? status),
-    unansweredRequests: run.unansweredRequests.filter((candidate) => candidate !== request),
+    pendingRequests: run.pendingRequests.filter((candidate) => candidate !== request),
   };
 }
 
@@ -102,12 +102,12 @@ export function prepareRetry(run: BulkRun, createId: () => string): BulkRun {
     items: mapStatuses(run, ({ status }) =>
       status === 'failed' || status === 'notSent' ? 'waiting' : status,
     ),
-    unansweredRequests: [...run.unansweredRequests, ...buildRequests(failedItems, createId)],
+    pendingRequests: [...run.pendingRequests, ...buildRequests(failedItems, createId)],
   };
 }
 
-export function isInProgress({ error, unansweredRequests }: BulkRun): boolean {
-  return error === null && unansweredRequests.length > 0;
+export function isInProgress({ error, pendingRequests }: BulkRun): boolean {
+  return error === null && pendingRequests.length > 0;
 }
 
 /** Returns true if the first request was refused or not sent, so that no device has changed. */

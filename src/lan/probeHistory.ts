@@ -12,13 +12,13 @@ const HISTORY_RETENTION_MS = 12 * 60 * 60 * 1000;
 export const probeRecordSchema = z.object({
   phoneIp: z.string(),
   ip: z.string(),
-  answeredAt: z.number(),
+  respondedAt: z.number(),
 });
 
 export type ProbeRecord = z.infer<typeof probeRecordSchema>;
 
 export function removeExpiredProbes(history: ProbeRecord[], now: number): ProbeRecord[] {
-  return history.filter(({ answeredAt }) => Math.abs(now - answeredAt) < HISTORY_RETENTION_MS);
+  return history.filter(({ respondedAt }) => Math.abs(now - respondedAt) < HISTORY_RETENTION_MS);
 }
 
 /** Returns the latest record of each server that `phoneIp` must not probe again. */

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { ACCOUNT_ERROR_CODES } from './api/accountOperations';
 import { ALARM_ERROR_CODES } from './api/alarmOperations';
 import { CONTROL_ERROR_CODES } from './api/controlOperations';
@@ -42,4 +44,16 @@ export class AppError extends Error {
 
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is AppError {
   return error instanceof AppError && codes.includes(error.code);
+}
+
+const apiErrorSchema = z.object({
+  details: z.object({
+    code: z.enum(ERROR_CODES),
+    params: z.record(z.string(), z.union([z.string(), z.number()])),
+  }),
+});
+
+/** Returns the `AppError` fields that the `api` function sent, if it sent any. */
+export function getApiErrorDetails(error: unknown) {
+  return apiErrorSchema.safeParse(error).data?.details;
 }

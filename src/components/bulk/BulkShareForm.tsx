@@ -21,6 +21,7 @@ export function BulkShareForm({ ownedDeviceIds, onConfirm }: BulkFormProps) {
       confirmLabel: t('bulk.share.label'),
     });
     if (isConfirmed) await onConfirm({ type: 'share', ...request });
+    return isConfirmed;
   }
 
   return <ShareForm submitLabel={t('bulk.share.label')} onSubmit={confirmShare} />;

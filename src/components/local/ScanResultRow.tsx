@@ -14,7 +14,7 @@ import { ListRow } from '../ListRow';
 import { ThemedText } from '../ThemedText';
 
 export function ScanResultRow({
-  result: { ip, answeredAt, isFromHistory },
+  result: { ip, respondedAt, isFromHistory },
 }: {
   result: ScanResult;
 }) {
@@ -36,7 +36,7 @@ export function ScanResultRow({
           <ThemedText variant="mono">{formatLocalAddress(address)}</ThemedText>
           {isFromHistory && (
             <ThemedText variant="caption">
-              {t('local.scan.answeredAt', { time: formatTime(answeredAt) })}
+              {t('local.scan.respondedAt', { time: formatTime(respondedAt) })}
             </ThemedText>
           )}
         </>

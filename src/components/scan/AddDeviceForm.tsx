@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { updateDevice } from '@/services/devices/updateDevice';
 import { callApi } from '@/services/firebase/callApi';
 import type { Label } from '@/shared/validation/label';
 import { deviceNameSchema, MAX_LENGTH } from '@/shared/validation/text';
@@ -33,7 +34,9 @@ export function AddDeviceForm({ initialLabel, onAdded }: Props) {
     confirmDiscard: label !== null && !knownDevice,
     onSubmit: async ({ name }) => {
       if (!label) return;
-      const { deviceId } = await callApi('addDevice', { ...label, name });
+      const { deviceId, alreadyAdded } = await callApi('addDevice', { ...label, name });
+      // The user may have corrected the name after an attempt whose response was lost.
+      if (alreadyAdded) await updateDevice(deviceId, { name });
       onAdded(deviceId);
     },
   });

@@ -8,6 +8,7 @@ import { showSuccessToast } from '@/stores/toastStore';
 
 import { DeviceCaption } from '../devices/DeviceCaption';
 import { ScrollPage } from '../page/ScrollPage';
+import { ThemedText } from '../ThemedText';
 import { ShareForm } from './ShareForm';
 
 export function ShareScreen({ device }: { device: FleetDevice }) {
@@ -23,6 +24,9 @@ export function ShareScreen({ device }: { device: FleetDevice }) {
   return (
     <ScrollPage title={t('sharing.title')}>
       <DeviceCaption device={device} />
+      {device.guestIds.length > 0 && (
+        <ThemedText tone="muted">{t('sharing.existingGuestHint')}</ThemedText>
+      )}
       <ShareForm submitLabel={t('sharing.title')} onSubmit={shareDevice} />
     </ScrollPage>
   );

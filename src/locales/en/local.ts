@@ -39,7 +39,7 @@ export const local = {
     progress: '{{checkedCount}} of {{totalCount}} addresses checked',
     again: 'Scan again',
     newPanel: 'New panel',
-    answeredAt: 'Answered at {{time}}',
+    respondedAt: 'Answered at {{time}}',
     empty: {
       title: 'No panels found on this network.',
       message:

@@ -12,7 +12,7 @@ export const server = {
   useDefault: 'Fill in the default server',
   results: {
     ok: { title: 'Connection successful', message: 'A Panelhand server answered at this address.' },
-    'no-answer': {
+    'no-response': {
       title: 'No answer',
       message: 'Check the host, the port, the TLS setting and your network connection.',
     },

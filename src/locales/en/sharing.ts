@@ -2,6 +2,7 @@ export const sharing = {
   title: 'Share',
   identifier: 'Phone or e-mail',
   identifierHint: 'The guest needs a Panelhand account on this server.',
+  existingGuestHint: 'Sharing again with a guest replaces their rights and end.',
   shared: 'Shared with {{identifier}}',
   rights: {
     title: 'Rights',

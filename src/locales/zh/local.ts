@@ -39,7 +39,7 @@ export const local = {
     progress: '已检查 {{checkedCount}}/{{totalCount}} 个地址',
     again: '重新扫描',
     newPanel: '新面板',
-    answeredAt: '{{time}} 曾响应',
+    respondedAt: '{{time}} 曾响应',
     empty: {
       title: '此网络中未找到面板。',
       message: '请确认面板的 VNC 服务已开启，并已在手机设置中授予 Panelhand“本地网络”权限。',

@@ -12,7 +12,7 @@ export const server = {
   useDefault: '填入默认服务器',
   results: {
     ok: { title: '连接成功', message: '此地址上的 Panelhand 服务器已响应。' },
-    'no-answer': { title: '没有响应', message: '请检查主机、端口、TLS 设置和网络连接。' },
+    'no-response': { title: '没有响应', message: '请检查主机、端口、TLS 设置和网络连接。' },
     'not-panelhand': {
       title: '不是 Panelhand 服务器',
       message: '此地址上响应的是其他服务，请检查主机和端口。',

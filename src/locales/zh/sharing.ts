@@ -2,6 +2,7 @@ export const sharing = {
   title: '共享',
   identifier: '手机号或邮箱',
   identifierHint: '访客需要在此服务器上拥有 Panelhand 账户。',
+  existingGuestHint: '再次与现有访客共享会替换其权限和结束时间。',
   shared: '已共享给 {{identifier}}',
   rights: {
     title: '权限',

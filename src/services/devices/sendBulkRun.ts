@@ -14,7 +14,7 @@ export async function sendBulkRun(
   { onProgress, isCancelled }: Options,
 ): Promise<BulkRun> {
   let run = initialRun;
-  for (const request of initialRun.unansweredRequests) {
+  for (const request of initialRun.pendingRequests) {
     if (run.error !== null || isCancelled()) break;
     const { deviceIds, requestId } = request;
     try {

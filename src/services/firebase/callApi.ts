@@ -11,10 +11,11 @@ import {
   type OperationName,
   type OperationOutput,
 } from '@/shared/api/operations';
+import { getApiErrorDetails } from '@/shared/errors';
 
 import { formatServerAddress } from '../server/serverConfig';
 import { getConnection } from './connection';
-import { convertError, getApiErrorDetails } from './convertError';
+import { convertError } from './convertError';
 import { prepareRequest, REQUEST_TIMEOUT_MS } from './prepareRequest';
 import { createRequestIdTracker } from './requestIds';
 
@@ -25,6 +26,9 @@ interface CallOptions {
 }
 
 const requestIds = createRequestIdTracker(randomUUID, () => performance.now());
+
+/** After this call, a repeat of the last unconfirmed request is a new action and not its retry. */
+export const forgetUnconfirmedRequest = requestIds.reset;
 
 function assignRequestId(operation: OperationName, input: unknown): string {
   const { deduplicated }: OperationDefinition = operations[operation];

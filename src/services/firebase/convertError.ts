@@ -1,8 +1,7 @@
 import { TimeoutError } from 'es-toolkit';
 import { FirebaseError } from 'firebase/app';
-import { z } from 'zod';
 
-import { AppError, ERROR_CODES, type ErrorCode, type ErrorParams } from '@/shared/errors';
+import { AppError, getApiErrorDetails, type ErrorCode, type ErrorParams } from '@/shared/errors';
 
 /** The Functions SDK reports a failed connection as `internal`, so its outcome is unknown. */
 const ERROR_CODE_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
@@ -19,22 +18,10 @@ const ERROR_CODE_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   unknown: 'not-confirmed',
 };
 
-const apiErrorSchema = z.object({
-  details: z.object({
-    code: z.enum(ERROR_CODES),
-    params: z.record(z.string(), z.union([z.string(), z.number()])),
-  }),
-});
-
 function getErrorCode(error: unknown): ErrorCode {
   if (error instanceof TimeoutError) return 'not-confirmed';
   if (error instanceof FirebaseError) return ERROR_CODE_BY_FIREBASE_CODE[error.code] ?? 'internal';
   return 'internal';
-}
-
-/** Returns the `AppError` fields that the `api` function sent, if it sent any. */
-export function getApiErrorDetails(error: unknown) {
-  return apiErrorSchema.safeParse(error).data?.details;
 }
 
 /** Converts the error of a callable or a Firestore request. */

@@ -30,3 +30,10 @@ test('a repeat after the retry window gets a new id', () => {
   time += 6 * 60_000;
   assert.notEqual(tracker.getRequestId('share'), firstId);
 });
+
+test('a repeat after a reset gets a new id', () => {
+  const tracker = createRequestIdTracker(randomUUID, () => 0);
+  const firstId = tracker.getRequestId('release');
+  tracker.reset();
+  assert.notEqual(tracker.getRequestId('release'), firstId);
+});

@@ -16,6 +16,9 @@ export function createRequestIdTracker(createId: () => string, getTime: () => nu
       }
       return unconfirmed.id;
     },
+    reset(): void {
+      unconfirmed = null;
+    },
     confirmRequest(id: string): void {
       if (unconfirmed?.id === id) unconfirmed = null;
     },

@@ -10,7 +10,7 @@ const savedProbeHistory = defineSavedValue('probeHistory', z.array(probeRecordSc
 
 export interface ScanResult {
   ip: string;
-  answeredAt: number;
+  respondedAt: number;
   /** True if the answer is from an earlier scan. */
   isFromHistory: boolean;
 }
@@ -31,7 +31,7 @@ export async function scanLan(phoneIp: string, signal: AbortSignal, listener: Sc
     if (!signal.aborted) listener.onProgress(++checkedCount);
     if (!isRfbServer) return;
 
-    const record = { phoneIp, ip, answeredAt: Date.now() };
+    const record = { phoneIp, ip, respondedAt: Date.now() };
     history.push(record);
     savedProbeHistory.save(history).catch((error: unknown) => console.warn(error));
     if (!signal.aborted) listener.onResult({ ...record, isFromHistory: false });

@@ -18,13 +18,13 @@ const OTHER = {
   region: 'europe-west1',
 };
 
-function evaluateAnswer(address, firebase) {
+function evaluateResponse(address, firebase) {
   return evaluateHealth(address, { status: 'ok', firebase, serverTime: null }, BUILT_IN);
 }
 
 for (const field of ['projectId', 'apiKey']) {
   test(`an answer with the built-in ${field} selects the whole built-in config`, () => {
-    assert.deepEqual(evaluateAnswer(HTTP, { ...OTHER, [field]: BUILT_IN[field] }), {
+    assert.deepEqual(evaluateResponse(HTTP, { ...OTHER, [field]: BUILT_IN[field] }), {
       status: 'ok',
       server: { ...HTTP, firebase: BUILT_IN },
       isOtherProject: false,
@@ -33,11 +33,11 @@ for (const field of ['projectId', 'apiKey']) {
 }
 
 test('another project is refused over plain HTTP', () => {
-  assert.deepEqual(evaluateAnswer(HTTP, OTHER), { status: 'tls-required' });
+  assert.deepEqual(evaluateResponse(HTTP, OTHER), { status: 'tls-required' });
 });
 
 test('another project over HTTPS is marked for confirmation', () => {
-  assert.deepEqual(evaluateAnswer(HTTPS, OTHER), {
+  assert.deepEqual(evaluateResponse(HTTPS, OTHER), {
     status: 'ok',
     server: { ...HTTPS, firebase: OTHER },
     isOtherProject: true,

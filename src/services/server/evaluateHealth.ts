@@ -5,7 +5,7 @@ import type { ServerAddress, ServerConfig } from './serverConfig';
 
 export type ServerTestResult =
   | { status: 'ok'; server: ServerConfig; isOtherProject: boolean }
-  | { status: 'no-answer' | 'not-panelhand' | 'tls-required' };
+  | { status: 'no-response' | 'not-panelhand' | 'tls-required' };
 
 /** Decides whether the app may use the server at `address`, and with which Firebase project. */
 export function evaluateHealth(

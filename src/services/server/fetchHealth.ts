@@ -4,7 +4,7 @@ import { formatServerAddress, type ServerAddress } from './serverConfig';
 
 export type HealthResult =
   | { status: 'ok'; firebase: FirebaseConfig; serverTime: number | null }
-  | { status: 'no-answer' | 'not-panelhand' };
+  | { status: 'no-response' | 'not-panelhand' };
 
 function parseHealth(response: Response, body: string): HealthResult {
   try {
@@ -26,12 +26,12 @@ export async function fetchHealth(
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(url, { signal: controller.signal, credentials: 'omit' });
-    if (response.status >= 500) return { status: 'no-answer' };
+    if (response.status >= 500) return { status: 'no-response' };
     const isRedirectedToHttp = address.useTls && response.url.startsWith('http:');
     if (isRedirectedToHttp) return { status: 'not-panelhand' };
     return parseHealth(response, await response.text());
   } catch {
-    return { status: 'no-answer' };
+    return { status: 'no-response' };
   } finally {
     clearTimeout(timer);
   }
