@@ -10,7 +10,8 @@ import { expect, test } from './support/fixtures';
 const TODAY_START = Math.floor(Date.now() / millisecondsInDay) * millisecondsInDay;
 const YESTERDAY_NOON = TODAY_START - 12 * millisecondsInHour;
 
-const getRows = (page, name) => page.getByRole('button', { name });
+const getRows = (page, name) =>
+  page.getByRole('button', { name }).and(page.locator(':not([aria-label^="More actions"])'));
 const getMessagesTab = (page) => page.getByRole('tab', { name: 'Messages' });
 
 async function addOwnedDevice(backend) {
@@ -103,7 +104,17 @@ test('the feed loads older pages, and a new alarm leaves no gap between them', a
   await expect(getRows(page, /Fault [1-5]$/)).toHaveCount(5);
 });
 
-test('the filters and the badge find an alarm beyond the first page', async ({
+test('the type filter finds an alarm beyond the first page', async ({ backend, openApp }) => {
+  const { owner, device } = await addOwnedDevice(backend);
+  const oldestEvent = { type: 'offline', raisedAt: YESTERDAY_NOON };
+  await raiseAlarms(backend, device, [oldestEvent, ...createFaults(100)]);
+  const page = await openApp(owner, { path: '/messages' });
+
+  await page.getByRole('radio', { name: 'Offline' }).tap();
+  await expect(getRows(page, /Mixer/)).toHaveText([/Went offline/]);
+});
+
+test('the unread filter and the badge find an alarm beyond the first page', async ({
   backend,
   openApp,
 }) => {
@@ -119,9 +130,6 @@ test('the filters and the badge find an alarm beyond the first page', async ({
 
   const page = await openApp(owner, { path: '/messages' });
   await expect(getMessagesTab(page)).toHaveAccessibleName('Messages, 1 unread');
-
-  await page.getByRole('radio', { name: 'Offline' }).tap();
-  await expect(getRows(page, /Mixer/)).toHaveText([/Went offline/]);
 
   await page.getByRole('radio', { name: 'Custom' }).tap();
   await page.getByRole('checkbox', { name: 'Unread' }).tap();
@@ -149,7 +157,7 @@ test('A3: an outage and a flapping panel each fold into one row that opens', asy
   const viewport = { width: 390, height: 1800 };
   const page = await openApp(owner, { path: '/messages', viewport });
   await expect(getRows(page, /^Unread/)).toHaveText([
-    /Mixer.*Unstable connection, 20 changes/,
+    /Mixer.*Unstable, 20 changes/,
     /20 panels.*Went offline/,
   ]);
 
@@ -158,7 +166,7 @@ test('A3: an outage and a flapping panel each fold into one row that opens', asy
   await getRows(page, /20 panels/).tap();
   await expect(getRows(page, /Line \d+/)).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'More actions' }).last().tap();
+  await page.getByRole('button', { name: 'More actions for 20 panels' }).tap();
   await page.getByRole('button', { name: 'Acknowledge all' }).tap();
   await expect(getRows(page, /20 panels/)).toContainText('20 of 20 acknowledged');
 });
@@ -178,7 +186,7 @@ test('team: both accounts see who acknowledged an alarm, and read stays personal
   await guestPage.getByRole('button', { name: 'Acknowledge', exact: true }).tap();
 
   for (const page of [ownerPage, guestPage]) {
-    await expect(page.getByText(/Acknowledged by Service Engineer · .*\d\d:\d\d/)).toBeVisible();
+    await expect(page.getByText(/Acknowledged by Service Engineer, .*\d\d:\d\d/)).toBeVisible();
   }
   await expect(getMessagesTab(guestPage)).toHaveAccessibleName('Messages');
   await expect(getMessagesTab(ownerPage)).toHaveAccessibleName('Messages, 1 unread');

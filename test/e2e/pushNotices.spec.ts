@@ -58,3 +58,16 @@ test('no notice shows with push off or without the alarm right', async ({ backen
   await expect(page.getByRole('tab', { name: 'Messages, 2 unread' })).toBeVisible();
   expect(await notice.count()).toBe(0);
 });
+
+test('no notice covers the VNC screen', async ({ backend, openApp, startPanel }) => {
+  const owner = await backend.addMember('Owner');
+  const device = await backend.addDevice(owner);
+  const panel = await startPanel(device);
+  const page = await openApp(owner, { path: `/devices/${device.id}/vnc` });
+  await expect(page.getByLabel('Messages, 1 unread')).toBeAttached();
+
+  await panel.raiseAlarm('New fault');
+
+  await expect(page.getByLabel('Messages, 2 unread')).toBeAttached();
+  expect(await page.getByTestId('toast').count()).toBe(0);
+});

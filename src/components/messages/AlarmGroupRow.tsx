@@ -29,6 +29,7 @@ export function AlarmGroupRow({ group, isUnread, isExpanded, onPress, onShowActi
   return (
     <ListRow
       title={title}
+      wrapsTitle
       aria-expanded={isExpanded}
       onPress={() => onPress(group)}
       onLongPress={() => onShowActions(group)}
@@ -45,7 +46,7 @@ export function AlarmGroupRow({ group, isUnread, isExpanded, onPress, onShowActi
       action={
         <IconButton
           icon="ellipsis-horizontal"
-          label={t('common.more')}
+          label={t('messages.actionsFor', { name: title })}
           tone="muted"
           onPress={() => onShowActions(group)}
         />

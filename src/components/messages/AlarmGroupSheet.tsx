@@ -18,6 +18,7 @@ interface Props {
 
 export function AlarmGroupSheet({ group, ...props }: Props) {
   const { t } = useTranslation();
+  const { title, summary } = describeGroup(group, t);
   const unreadAlarms = filterUnread(group.alarms, useReadState());
   const unacknowledgedAlarms = group.alarms.filter((alarm) => !alarm.acknowledgement);
   const items: MenuItem[] = [
@@ -36,5 +37,5 @@ export function AlarmGroupSheet({ group, ...props }: Props) {
       onPress: () => markRead(unreadAlarms),
     },
   ];
-  return <MenuSheet title={describeGroup(group, t).title} items={items} {...props} />;
+  return <MenuSheet title={`${title} · ${summary}`} items={items} {...props} />;
 }

@@ -44,6 +44,7 @@ export const AlarmRow = memo(function AlarmRow({
   return (
     <ListRow
       title={alarm.deviceName}
+      wrapsTitle
       onPress={() => onPress(alarm)}
       onLongPress={() => onShowDetails(alarm)}
       leading={<AlarmIcon kind={alarm.type} isUnread={isUnread} isNested={isNested} />}
@@ -58,7 +59,7 @@ export const AlarmRow = memo(function AlarmRow({
       action={
         <IconButton
           icon="ellipsis-horizontal"
-          label={t('common.more')}
+          label={t('messages.actionsFor', { name: alarm.deviceName })}
           tone="muted"
           onPress={() => onShowDetails(alarm)}
         />

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { describeAlarm } from '@/alarms/describeAlarm';
 import { i18n } from '@/locales/i18n';
@@ -47,10 +47,17 @@ function createMessageHandler() {
 
 /** Shows the messages of the entry's `PushChannel`, if it has one. Mounted while signed in. */
 export function PushNotices() {
+  const pathname = usePathname();
+  // There, a notice could cover a machine's stop button and take the tap that was meant for it.
+  const isOnVncScreen = useEffectEvent(() => pathname.endsWith('/vnc'));
+
   useEffect(() => {
     const { pushChannel } = getAdapters();
     if (!pushChannel) return;
-    const unsubscribe = pushChannel.onMessage(createMessageHandler());
+    const showNotice = createMessageHandler();
+    const unsubscribe = pushChannel.onMessage((message) => {
+      if (!isOnVncScreen()) showNotice(message);
+    });
     pushChannel
       .register()
       .catch((error: unknown) => console.error('Cannot register the push channel', error));

@@ -20,6 +20,7 @@ export function ProjectRow({ project }: { project: ListedProject }) {
   return (
     <ListRow
       title={name}
+      wrapsTitle
       subtitle={t('projects.summary', { version, date: formatDate(downloadedAt) })}
       onPress={() => router.push(`/projects/${id}`)}
       leading={

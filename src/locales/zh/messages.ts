@@ -2,8 +2,9 @@ export const messages = {
   unread: '未读',
   types: { all: '全部', offline: '离线', online: '上线', custom: '自定义' },
   events: { offline: '已离线', online: '已上线' },
-  flapping: '连接不稳定，状态变化 {{alarmCount}} 次',
+  flapping: '不稳定，变化 {{alarmCount}} 次',
   panelCount: '{{deviceCount}} 台面板',
+  actionsFor: '{{name}} 的更多操作',
   refresh: '刷新',
   markRead: '标为已读',
   markAllRead: '全部标为已读',
@@ -16,7 +17,7 @@ export const messages = {
   acknowledgeHint: '收到此报警的所有人都能看到确认人和确认时间。',
   acknowledged: '已确认',
   alreadyAcknowledged: '其他人已先确认此报警。',
-  acknowledgedBy: '{{username}} 已确认 · {{time}}',
+  acknowledgedBy: '{{username}} 已于 {{time}} 确认',
   acknowledgedCount: '已确认 {{acknowledgedCount}} 条，共 {{alarmCount}} 条',
   deletedUser: '已注销的账户',
   details: {
@@ -31,7 +32,7 @@ export const messages = {
   olderNeedServer: '连接到服务器后将加载更早的报警。',
   empty: {
     title: '暂无报警',
-    message: '面板离线、上线或发出报警时，会显示在这里。',
+    message: '面板的离线、上线和报警会显示在这里。',
   },
   noMatch: { title: '没有符合筛选条件的报警', action: '显示全部报警' },
 };
