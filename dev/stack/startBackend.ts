@@ -5,7 +5,6 @@ import { listen } from '../listen';
 import { createGatewayProxy } from './createGatewayProxy';
 import { onShutdown } from './lifecycle';
 import { assertPortsFree, assertToolsInstalled } from './prerequisites';
-import { startAlarmTrigger } from './startAlarmTrigger';
 import { startEmulators } from './startEmulators';
 
 export const BACKEND_PORTS = pick(PORTS, ['gateway', 'auth', 'firestore', 'functions']);
@@ -27,5 +26,4 @@ export async function startBackend(): Promise<void> {
   await warmUpFunctions();
   const gateway = await listen(createGatewayProxy(), PORTS.gateway);
   onShutdown(gateway.close);
-  startAlarmTrigger();
 }

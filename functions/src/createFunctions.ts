@@ -13,7 +13,7 @@ import { createContext } from './context';
 import { createGateway } from './gateway/createGateway';
 import { runDailyCleanup } from './jobs/runDailyCleanup';
 import { runMinuteJob } from './jobs/runMinuteJob';
-import { deliverAlarm } from './messaging/deliverAlarm';
+import { deliverAlarm, type StoredAlarm } from './messaging/deliverAlarm';
 
 type DeploymentOptions = Pick<GlobalOptions, 'region' | 'secrets' | 'memory'>;
 
@@ -41,7 +41,8 @@ export function createFunctions(createAdapters: () => BackendAdapters, options: 
         retry: true,
         timeoutSeconds: API_TIMEOUT_SECONDS,
       },
-      ({ params }) => deliverAlarm(getContext(), params.alarmId),
+      ({ data }) =>
+        data && deliverAlarm(getContext(), { ...data.data(), id: data.id } as StoredAlarm),
     ),
     profileUpdated: onDocumentUpdated(
       { ...options, document: 'users/{userId}', retry: true },

@@ -13,9 +13,10 @@ import { getMessagingLinkRef } from './links';
 import { neutralizeMarkup } from './neutralizeMarkup';
 import { WebhookStatusError } from './webhookStatusError';
 
+/** Ends the retries, which Cloud Functions would continue for a day. */
 export const MAX_DELIVERY_AGE_MS = 60 * 60 * 1000;
 
-type StoredAlarm = WithId<Alarm<Timestamp>>;
+export type StoredAlarm = WithId<Alarm<Timestamp>>;
 
 async function postAlarm(context: Context, alarm: StoredAlarm, userId: string): Promise<void> {
   const profile = (await context.collections.users.doc(userId).get()).data();
@@ -36,15 +37,9 @@ async function postAlarm(context: Context, alarm: StoredAlarm, userId: string): 
  * Posts `alarm` to the webhook of each linked recipient. It rejects if a post should be retried;
  * Cloud Functions then delivers the event again, with backoff, and only the failed posts repeat.
  */
-export async function deliverAlarm(context: Context, alarmId: string): Promise<void> {
-  const alarmFields = (await context.collections.alarms.doc(alarmId).get()).data();
-  if (!alarmFields?.pushEnabled) return;
-
-  const alarm = { ...alarmFields, id: alarmId };
-  if (context.clock.now() - alarm.raisedAt.toMillis() > MAX_DELIVERY_AGE_MS) {
-    logger.warn(`Alarm ${alarm.id} is older than ${MAX_DELIVERY_AGE_MS} ms and is not delivered`);
-    return;
-  }
+export async function deliverAlarm(context: Context, alarm: StoredAlarm): Promise<void> {
+  const ageMs = context.clock.now() - alarm.raisedAt.toMillis();
+  if (!alarm.pushEnabled || ageMs > MAX_DELIVERY_AGE_MS) return;
 
   const linkRefs = alarm.recipientIds.map((userId) => getMessagingLinkRef(context, userId));
   await pMap(

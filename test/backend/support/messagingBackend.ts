@@ -33,7 +33,7 @@ export async function createMessagingBackend() {
     errorsByUrl,
     requestCode,
     linkWebhook,
-    runTrigger: (alarm) => deliverAlarm(backend.context, alarm.id),
+    runTrigger: (alarm) => deliverAlarm(backend.context, alarm),
     listAlarmRequests: () => requests.filter((request) => request.alarmId),
     isLinked: async (user) => (await backend.readDocument(`users/${user.id}`)).messagingLinked,
   };
