@@ -8,7 +8,7 @@ export function StatusDot({ tone }: { tone: Tone }) {
   const color = useThemeColors()[tone];
   const fill = tone === 'success' ? color : 'none';
   return (
-    <Svg width={8} height={8} aria-hidden>
+    <Svg width={8} height={8} aria-hidden style={{ flexShrink: 0 }}>
       <Circle cx={4} cy={4} r={3.2} stroke={color} strokeWidth={1.5} fill={fill} />
     </Svg>
   );
