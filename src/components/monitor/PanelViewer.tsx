@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   horizontal: { flexDirection: 'row' },
   topStage: { maxHeight: '62%' },
-  sideDeck: { flexGrow: 0, width: '32%', minWidth: 220, maxWidth: 390 },
+  sideDeck: { flexGrow: 0, width: 290, maxWidth: '42%' },
 });
