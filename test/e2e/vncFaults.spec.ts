@@ -51,6 +51,22 @@ test('fault: a panel link that stays cut ends in an error and frees the panel', 
   await expectText(page, 'In control');
 });
 
+test('fault: a phone that has lost the server still reconnects to the panel', async ({
+  backend,
+  startPanel,
+  openApp,
+}) => {
+  const { owner, device, panel } = await createSharedPanel({ backend, startPanel });
+  const page = await openVnc(openApp, owner, device);
+
+  page.serverLink.cut();
+  panel.link.cut();
+  await expectText(page, 'This picture may be out of date');
+  panel.link.restore();
+
+  await expectText(page, 'Live');
+});
+
 test('fault: P7: a panel link frozen during a press is marked, and takes no further input', async ({
   backend,
   startPanel,
