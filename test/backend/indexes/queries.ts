@@ -39,7 +39,7 @@ export const QUERIES_BY_FILE = {
   'functions/src/shares/expireShares.ts': ['shares: expiresAt <='],
   'functions/src/shares/leaveAllShares.ts': ['shares: guestId =='],
   'functions/src/shares/watchShareExpiry.ts': ['shares: expiresAt <=, expiresAt asc'],
-  'src/services/activity/activityLog.ts': ['activity: deviceId ==, occurredAt desc'],
+  'src/services/activity/fetchActivity.ts': ['activity: deviceId ==, occurredAt desc'],
   'src/services/alarms/alarmReads.ts': ['alarmReads: userId =='],
   'src/services/alarms/watchAlarmFeed.ts': [
     'alarms: recipientIds array-contains, raisedAt desc, documentId() desc',
