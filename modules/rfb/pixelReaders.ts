@@ -34,7 +34,7 @@ export function convertPixelValue(value: number, channels: Channel[]): Colour {
   return colour;
 }
 
-export function readPixelValue(bytes: Uint8Array, offset: number, byteShifts: number[]): number {
+function readPixelValue(bytes: Uint8Array, offset: number, byteShifts: number[]): number {
   let value = 0;
   for (let index = 0; index < byteShifts.length; index++) {
     value |= bytes[offset + index]! << byteShifts[index]!;

@@ -7,7 +7,7 @@ export const FIXED_FRAME = {
   order: 'rgbx',
 };
 
-export function createVncError(code) {
+function createVncError(code) {
   return Object.assign(new Error(code), { name: 'VncError', code });
 }
 

@@ -12,7 +12,7 @@ import type { CodePurpose } from '../locales/codeMessages';
 import { hashText, matchesHash } from '../security/hashing';
 import { consumeAttempt, resetAttempts, type RateLimit } from '../security/rateLimit';
 
-export const MAX_WRONG_TRIES = 5;
+const MAX_WRONG_TRIES = 5;
 
 const RESEND_COOLDOWN: RateLimit = {
   name: 'code-cooldown',

@@ -8,7 +8,7 @@ import { groupHandlers } from '../groups/handlers';
 import { messagingHandlers } from '../messaging/handlers';
 import type { Handlers } from './handler';
 
-export const handlers: Partial<Handlers<Operations>> = {
+export const handlers: Handlers<Operations> = {
   ...accountHandlers,
   ...deviceHandlers,
   ...groupHandlers,

@@ -9,7 +9,7 @@ const CONFLICT_STATUSES: unknown[] = [
 ];
 
 /** Returns true if a `create` or a write with a precondition lost to a concurrent write. */
-export function isWriteConflict(error: unknown): boolean {
+function isWriteConflict(error: unknown): boolean {
   return error instanceof Error && 'code' in error && CONFLICT_STATUSES.includes(error.code);
 }
 

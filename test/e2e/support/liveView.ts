@@ -5,7 +5,7 @@ import { getCenter } from '../../../dev/panels/geometry';
 import { CONTROLS, SCREEN_SIZE } from '../../../dev/panels/hmi/layout';
 
 export const START = getCenter(CONTROLS.start);
-export const JOG = getCenter(CONTROLS.jog);
+const JOG = getCenter(CONTROLS.jog);
 
 export const getPicture = (page) => page.getByRole('img', { name: 'Panel screen' });
 export function expectText(page, text, options = {}) {

@@ -4,7 +4,7 @@
  */
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
-export class FakeNativeSocket {
+class FakeNativeSocket {
   noDelay = false;
   isDestroyed = false;
   /** The bytes that reached the network. */

@@ -7,7 +7,7 @@ import { PNG } from 'pngjs';
 import type { PixelFormat } from '../../../modules/rfb/pixelFormat';
 import { encodeHandshake } from './serverBytes';
 
-export const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../../fixtures/recordings');
+const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../../fixtures/recordings');
 const STREAM_EXTENSION = '.rfb.gz';
 
 interface RecordingMetadata {

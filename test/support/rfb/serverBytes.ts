@@ -22,7 +22,7 @@ export function joinBytes(...parts: Bytes[]): Buffer {
   );
 }
 
-export const encodeUint16 = (value: number) => joinBytes([value >> 8, value]);
+const encodeUint16 = (value: number) => joinBytes([value >> 8, value]);
 export const encodeUint32 = (value: number) =>
   joinBytes([value >> 24, value >> 16, value >> 8, value]);
 
