@@ -5,6 +5,7 @@ import { getDevContext } from '../../../dev/functions/getDevContext';
 import { getOutbox } from '../../../dev/functions/outbox';
 import { createBackendHelpers } from '../../support/backendHelpers';
 import { addGroup, shareDevice } from '../../support/sharing';
+import { deleteListedDocuments } from './emulatorCleanup';
 
 /** Returns what was sent to a phone number, e-mail address or webhook URL, oldest first. */
 async function readOutbox(recipient) {
@@ -22,8 +23,16 @@ async function waitForMessage(recipient, count = 1) {
 /** All browser tests share one project, so each creates its own members, units and devices. */
 export function createBackend() {
   const helpers = createBackendHelpers(getDevContext());
+  const members = [];
   return {
     ...helpers,
+    async addMember(...args) {
+      const member = await helpers.addMember(...args);
+      members.push(member);
+      return member;
+    },
+    deleteMemberData: () =>
+      Promise.all(members.map(({ id }) => deleteListedDocuments(helpers.context, id))),
     shareDevice,
     addGroup: (...args) => addGroup(helpers, ...args),
     readOutbox,

@@ -48,7 +48,15 @@ export const test = base.extend({
     WORKER_SCOPE,
   ],
 
-  backend: [({}, provide) => provide(createBackend()), WORKER_SCOPE],
+  // Automatic, so that it is set up first and cleans up after the pages have closed.
+  backend: [
+    async ({}, provide) => {
+      const backend = createBackend();
+      await provide(backend);
+      await backend.deleteMemberData();
+    },
+    { auto: true },
+  ],
 
   camera: [
     async ({ videoFile }, provide) => {

@@ -1,5 +1,6 @@
 import { APP_URL, FUNCTIONS_URL, LOOPBACK_HOST, PORTS } from '../../../dev/config';
 import { listen } from '../../../dev/listen';
+import { trackListenSessions } from './emulatorCleanup';
 import { createFaultyLink } from './faultyLink';
 import { createPageProxy } from './pageProxy';
 import { createSavedSession } from './savedSession';
@@ -38,6 +39,7 @@ export async function openPhone({ browser, routes, member, storage, contextOptio
     ...contextOptions,
   });
   const page = await context.newPage();
+  const endListenSessions = trackListenSessions(page);
 
   return {
     page: Object.assign(page, {
@@ -47,6 +49,7 @@ export async function openPhone({ browser, routes, member, storage, contextOptio
     }),
     async close() {
       await context.close();
+      await endListenSessions();
       proxy.close();
       serverLink.close();
     },
