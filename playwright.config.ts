@@ -8,7 +8,13 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: path.join(import.meta.dirname, 'test/e2e/support/exportApp.ts'),
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
+  // The emulator resends a whole list on every commit, and stays slow once a listener's queue has
+  // overflowed. So the tests with long lists run last, one at a time.
+  projects: [
+    { name: 'app', grepInvert: /@large/ },
+    { name: 'large lists', grep: /@large/, workers: 1 },
+  ],
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,

@@ -160,7 +160,7 @@ test('push is turned off for the selection on the Devices tab', async ({ backend
 });
 
 for (const fault of ['cut', 'freeze']) {
-  test(`fault: after a ${fault} of the server link, a bulk share reports each panel and completes on retry`, async ({
+  test(`fault: after a ${fault} of the server link, a bulk share reports each panel and completes on retry @large`, async ({
     backend,
     openApp,
   }) => {

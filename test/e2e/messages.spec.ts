@@ -104,7 +104,10 @@ test('the feed loads older pages, and a new alarm leaves no gap between them', a
   await expect(getRows(page, /Fault [1-5]$/)).toHaveCount(5);
 });
 
-test('the type filter finds an alarm beyond the first page', async ({ backend, openApp }) => {
+test('the type filter finds an alarm beyond the first page @large', async ({
+  backend,
+  openApp,
+}) => {
   const { owner, device } = await addOwnedDevice(backend);
   const oldestEvent = { type: 'offline', raisedAt: YESTERDAY_NOON };
   await raiseAlarms(backend, device, [oldestEvent, ...createFaults(100)]);
@@ -114,7 +117,7 @@ test('the type filter finds an alarm beyond the first page', async ({ backend, o
   await expect(getRows(page, /Mixer/)).toHaveText([/Went offline/]);
 });
 
-test('the unread filter and the badge find an alarm beyond the first page', async ({
+test('the unread filter and the badge find an alarm beyond the first page @large', async ({
   backend,
   openApp,
 }) => {

@@ -168,9 +168,9 @@ test('team: both sides see the time left of a share, which goes at its end', asy
   const expiry = { type: 'after', durationMs: 2000 };
   await owner.call('updateShare', { deviceId: device.id, guestId: guest.id, expiry });
 
+  await expect(guestPage.getByText('no longer shared with you')).toBeVisible();
   // The minute job may have finished its run before this share became due.
-  await expect(guestPage.getByText('no longer shared with you')).toBeVisible({ timeout: 75_000 });
-  await expect(getVisibleText(ownerPage, 'No guests')).toBeVisible();
+  await expect(getVisibleText(ownerPage, 'No guests')).toBeVisible({ timeout: 75_000 });
 });
 
 test("a share's end can be moved to the close of a picked day in the phone's time zone", async ({

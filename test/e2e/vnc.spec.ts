@@ -149,7 +149,8 @@ test('T4: cancelling, backgrounding and going back each send the release', async
   await holdJog(page, panel);
   await page.goBack();
   await expect.poll(panel.getViewers).toEqual([]);
-  expect(getPressStates(panel)).toEqual([true, false, true, false, true, false]);
+  // The release before the background was never confirmed, so the reconnect repeats it.
+  expect(getPressStates(panel)).toEqual([true, false, true, false, false, true, false]);
 });
 
 test('T7: a view-only guest sends no input from VNC, a grid tile or Monitor', async ({
