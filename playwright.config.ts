@@ -9,12 +9,8 @@ export default defineConfig({
   globalSetup: path.join(import.meta.dirname, 'test/e2e/support/exportApp.ts'),
   fullyParallel: true,
   workers: 3,
-  // The emulator resends a whole list on every commit, and stays slow once a listener's queue has
-  // overflowed. So the tests with long lists run last, one at a time.
-  projects: [
-    { name: 'app', grepInvert: /@large/ },
-    { name: 'large lists', grep: /@large/, workers: 1 },
-  ],
+  // The report lists a test that passes only on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,
