@@ -23,7 +23,6 @@ export default defineConfig({
     colorScheme: 'dark',
     locale: 'en-US',
     timezoneId: 'UTC',
-    permissions: ['camera'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -53,7 +53,10 @@ test('a denied camera leads to manual entry, which forgives case, spaces and das
   openApp,
 }) => {
   const { serial, key } = await backend.addUnit();
-  const page = await openApp(await backend.addMember('Owner'), { path: '/add', permissions: [] });
+  const page = await openApp(await backend.addMember('Owner'), {
+    path: '/add',
+    isCameraDenied: true,
+  });
   await expect(getButton(page, 'Open settings')).toBeVisible();
 
   await enterLabel(page, {

@@ -46,3 +46,9 @@ export function createFakeCamera(videoFile) {
     showLabel: (label) => writeVideo(drawQrCode(formatLabelUrl(label))),
   };
 }
+
+/** Runs in the page. The headless shell has no camera permission per browser context. */
+export function denyCamera() {
+  navigator.mediaDevices.getUserMedia = () =>
+    Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+}

@@ -6,12 +6,10 @@ import path from 'node:path';
 import { expect, test as base } from '@playwright/test';
 
 import { PORTS } from '../../../dev/config';
-import { listen } from '../../../dev/listen';
 import { createBackend } from './backend';
 import { getLaunchOptions } from './chromium';
 import { createFakeCamera } from './fakeCamera';
 import { openPhone } from './openPhone';
-import { createAppServer } from './pageProxy';
 import { startTestLan } from './testLan';
 
 const WORKER_SCOPE = { scope: 'worker' };
@@ -32,19 +30,11 @@ export const test = base.extend({
     ({ videoFile }, provide) =>
       provide(
         getLaunchOptions([
+          '--use-fake-ui-for-media-stream',
           '--use-fake-device-for-media-stream',
           `--use-file-for-fake-video-capture=${videoFile}`,
         ]),
       ),
-    WORKER_SCOPE,
-  ],
-
-  appPort: [
-    async ({}, provide) => {
-      const server = await listen(createAppServer());
-      await provide(server.port);
-      server.close();
-    },
     WORKER_SCOPE,
   ],
 
@@ -76,13 +66,13 @@ export const test = base.extend({
   startPanel: ({ lan }, provide) => provide(lan.startPanel),
 
   /** Opens the app on a new phone, signed in as `member` if one is given. */
-  openApp: async ({ browser, appPort, lan }, provide) => {
-    const routes = { [PORTS.app]: appPort, [PORTS.bridge]: lan.bridgePort };
+  openApp: async ({ browser, lan }, provide) => {
+    const routes = { [PORTS.bridge]: lan.bridgePort };
     const phones = [];
     const pageErrors = [];
 
-    await provide(async (member, { path: appPath = '/', storage, ...contextOptions } = {}) => {
-      const phone = await openPhone({ browser, routes, member, storage, contextOptions });
+    await provide(async (member, { path: appPath = '/', ...options } = {}) => {
+      const phone = await openPhone({ browser, routes, member, ...options });
       phones.push(phone);
       phone.page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
       await phone.page.goto(appPath);

@@ -1,6 +1,7 @@
-import { APP_URL, FUNCTIONS_URL, LOOPBACK_HOST, PORTS } from '../../../dev/config';
+import { FUNCTIONS_URL, LOOPBACK_HOST, PORTS } from '../../../dev/config';
 import { listen } from '../../../dev/listen';
 import { trackListenSessions } from './emulatorCleanup';
+import { denyCamera } from './fakeCamera';
 import { createFaultyLink } from './faultyLink';
 import { createPageProxy } from './pageProxy';
 import { createSavedSession } from './savedSession';
@@ -22,8 +23,22 @@ async function setNetwork(page, type) {
   await page.evaluate((value) => globalThis.setNetwork(value), type);
 }
 
+/** Runs in the page. A reload keeps what the app has stored since. */
+function seedLocalStorage(entries) {
+  if (sessionStorage.isSeeded) return;
+  sessionStorage.isSeeded = true;
+  Object.assign(localStorage, entries);
+}
+
 /** Opens a browser context with its own storage and its own link to the server. */
-export async function openPhone({ browser, routes, member, storage, contextOptions }) {
+export async function openPhone({
+  browser,
+  routes,
+  member,
+  storage,
+  isCameraDenied,
+  ...contextOptions
+}) {
   const serverLink = createFaultyLink();
   const serverRoutes = {};
   for (const port of [PORTS.gateway, PORTS.auth, PORTS.firestore, PORTS.functions]) {
@@ -32,13 +47,13 @@ export async function openPhone({ browser, routes, member, storage, contextOptio
   const proxy = await listen(createPageProxy({ ...serverRoutes, ...routes }));
 
   const entries = { ...(member && (await createSavedSession(member))), ...storage };
-  const localStorage = Object.entries(entries).map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     proxy: { server: `http://${LOOPBACK_HOST}:${proxy.port}`, bypass: '<-loopback>' },
-    storageState: { cookies: [], origins: [{ origin: APP_URL, localStorage }] },
     ...contextOptions,
   });
   const page = await context.newPage();
+  await page.addInitScript(seedLocalStorage, entries);
+  if (isCameraDenied) await page.addInitScript(denyCamera);
   const endListenSessions = trackListenSessions(page);
 
   return {

@@ -1,24 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { createServer } from 'node:http';
 
-import express from 'express';
 import { createProxyServer } from 'http-proxy-3';
 
-import { LOOPBACK_HOST } from '../../../dev/config';
+import { APP_URL, LOOPBACK_HOST } from '../../../dev/config';
 import { relaySocket } from '../../../dev/relaySocket';
-import { EXPORT_DIRECTORY } from './exportApp';
-
-/** Serves the exported app, with index.html for every route. */
-export function createAppServer() {
-  const app = express()
-    .use(express.static(EXPORT_DIRECTORY))
-    .use((_request, response) => response.sendFile('index.html', { root: EXPORT_DIRECTORY }));
-  return createServer(app);
-}
+import { serveApp } from './serveApp';
 
 /**
- * Creates the HTTP proxy that carries all traffic of one page. It refuses every host but
- * loopback, where `routes` maps a requested port to the port that serves it.
+ * Creates the HTTP proxy that carries all traffic of one page. It serves the app itself, and
+ * refuses every host but loopback, where `routes` maps a requested port to the port that serves it.
  */
 export function createPageProxy(routes) {
   // Each page has a client address of its own, so that tests share no rate limit.
@@ -38,6 +29,7 @@ export function createPageProxy(routes) {
   });
 
   return createServer((request, response) => {
+    if (new URL(request.url).origin === APP_URL) return serveApp(request, response);
     const port = findTargetPort(request.url);
     if (!port) return response.destroy();
     const target = `http://${LOOPBACK_HOST}:${port}`;
