@@ -1,3 +1,5 @@
+import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { Platform } from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
 
 import type { OpenTcp } from '../../src/platform/tcp';
@@ -5,12 +7,12 @@ import { networkState } from './networkState';
 import { SocketStream } from './socketStream';
 
 export const openTcp: OpenTcp = async (host, port, timeoutMs) => {
-  // Android routes over cellular while the Wi-Fi has no internet, unless the socket is bound to it.
-  // Any other host stays unbound, so that a VPN can carry it.
-  const binding = (await isOnWifiSubnet(host)) ? { interface: 'wifi' as const } : {};
+  const binding = (await needsWifiBinding(host)) ? { interface: 'wifi' as const } : {};
 
   return new Promise((resolve, reject) => {
     const socket = new TcpSocket.Socket();
+    // Android can report the server's first bytes before it reports the connect.
+    const stream = new SocketStream(socket);
     // The library's connectTimeout is rounded down to whole seconds on iOS. The patched library
     // starts every connect at once, so this timer never includes time spent in a queue.
     const timer = setTimeout(
@@ -29,10 +31,20 @@ export const openTcp: OpenTcp = async (host, port, timeoutMs) => {
     socket.connect({ host, port, ...binding }, () => {
       clearTimeout(timer);
       socket.off('error', failConnect);
-      resolve(new SocketStream(socket));
+      resolve(stream);
     });
   });
 };
+
+/**
+ * Android routes over cellular while the Wi-Fi has no internet, unless the socket is bound to it.
+ * Under a VPN, binding fails with EPERM. A VPN that runs over Wi-Fi can have either type.
+ */
+async function needsWifiBinding(host: string): Promise<boolean> {
+  if (Platform.OS !== 'android' || !(await isOnWifiSubnet(host))) return false;
+  const { type } = await getNetworkStateAsync();
+  return type !== NetworkStateType.WIFI && type !== NetworkStateType.VPN;
+}
 
 /** Assumes a /24, because expo-network does not report the netmask. */
 async function isOnWifiSubnet(host: string): Promise<boolean> {

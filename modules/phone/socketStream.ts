@@ -6,7 +6,7 @@ import { decodeBase64 } from './decodeBase64';
 /** How long `close` waits for writes that a full send buffer holds up. */
 const FLUSH_TIMEOUT_MS = 2000;
 
-/** A connected socket of react-native-tcp-socket as a `TcpStream`. */
+/** A socket of react-native-tcp-socket as a `TcpStream`. Write to it only after it has connected. */
 export class SocketStream implements TcpStream {
   private readonly socket: TcpSocket.Socket;
   private readonly closed: Promise<Error | undefined>;
@@ -58,10 +58,9 @@ export class SocketStream implements TcpStream {
 
   /** On Android a close can overtake queued writes, such as a button's release. */
   close(): void {
-    if (!this.isWritable) return;
     this.isWritable = false;
     if (this.pendingWriteCount === 0) this.socket.destroy();
-    else this.flushTimer = setTimeout(() => this.socket.destroy(), FLUSH_TIMEOUT_MS);
+    else this.flushTimer ??= setTimeout(() => this.socket.destroy(), FLUSH_TIMEOUT_MS);
   }
 
   private receiveChunk(chunk: Uint8Array): void {

@@ -3,11 +3,16 @@ import { nativeSockets } from './support/fakeTcpSockets';
 import { readFileSync } from 'node:fs';
 
 import { Buffer as BufferPolyfill } from 'buffer';
-import { getIpAddressAsync } from 'expo-network';
+import { getIpAddressAsync, getNetworkStateAsync } from 'expo-network';
+import { Platform } from 'react-native';
 
 import { openTcp } from '../../modules/phone/openTcp';
 
-jest.mock('expo-network', () => ({ getIpAddressAsync: jest.fn() }));
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  getIpAddressAsync: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
 
 const PANEL_HOST = '192.0.2.10';
 const TIMEOUT_MS = 300;
@@ -31,6 +36,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   nativeSockets.length = 0;
   getIpAddressAsync.mockResolvedValue('192.0.2.77');
+  getNetworkStateAsync.mockResolvedValue({ type: 'CELLULAR' });
 });
 
 afterEach(() => jest.clearAllTimers());
@@ -81,9 +87,15 @@ describe('connecting', () => {
 });
 
 describe('Wi-Fi binding', () => {
-  test("binds a host on the Wi-Fi's subnet", async () => {
+  test("binds a host on the Wi-Fi's subnet, on Android only", async () => {
     const { nativeSocket } = await openStream(PANEL_HOST);
-    expect(nativeSocket.options.interface).toBe('wifi');
+    expect(nativeSocket.options.interface).toBe(Platform.select({ android: 'wifi' }));
+  });
+
+  test.each(['WIFI', 'VPN'])('binds no host if the default network is %s', async (type) => {
+    getNetworkStateAsync.mockResolvedValue({ type });
+    const { nativeSocket } = await openStream(PANEL_HOST);
+    expect(nativeSocket.options).not.toHaveProperty('interface');
   });
 
   test.each(['198.51.100.10', '192.0.2.example'])('leaves %s unbound', async (host) => {
@@ -106,6 +118,15 @@ describe('receiving', () => {
     stream.onData(handleData);
     nativeSocket.receiveBytes(bytes);
     expect(handleData.mock.calls).toEqual([[bytes]]);
+  });
+
+  test('delivers data that is reported before the connect', async () => {
+    const { result, nativeSocket } = await startConnect();
+    nativeSocket.receiveBytes([82]);
+    nativeSocket.completeConnect();
+    const handleData = jest.fn();
+    (await result).onData(handleData);
+    expect(handleData.mock.calls).toEqual([[Uint8Array.of(82)]]);
   });
 
   test('delivers data and a close that arrived before their handlers were set', async () => {
@@ -142,6 +163,14 @@ describe('closing', () => {
     stream.write(Uint8Array.of(1));
     stream.close();
     await jest.advanceTimersByTimeAsync(2000);
+    expect(nativeSocket.isDestroyed).toBe(true);
+  });
+
+  test("releases a socket whose peer's end was reported before the connect", async () => {
+    const { result, nativeSocket } = await startConnect();
+    nativeSocket.emit('end');
+    nativeSocket.completeConnect();
+    (await result).close();
     expect(nativeSocket.isDestroyed).toBe(true);
   });
 
