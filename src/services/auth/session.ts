@@ -42,8 +42,11 @@ export function watchSessionEnd(userId: string, onEnd: () => void): () => void {
   };
 }
 
-/** Forces a token refresh, and signs out if the account was revoked, disabled or deleted. */
-export async function verifySession(): Promise<void> {
+/**
+ * Forces a token refresh, and signs out if the account was revoked, disabled or deleted. Resolves to
+ * true if a user is still signed in.
+ */
+export async function verifySession(): Promise<boolean> {
   const { auth } = getConnection();
   await auth.authStateReady();
   try {
@@ -54,4 +57,5 @@ export async function verifySession(): Promise<void> {
       await signOut(auth);
     }
   }
+  return auth.currentUser !== null;
 }
