@@ -13,5 +13,7 @@ export function bindLease(connection: PanelConnection, lease: LeaseKeeper): void
   lease.store.subscribe(({ status }) => {
     if (status === 'held') connection.input.repeatLostRelease();
     else connection.input.release();
+    // A claim can follow a confirmation dialog that stayed open while the connection ended.
+    if (!isConnectionOpen(connection.store.getState().status)) lease.suspend();
   });
 }

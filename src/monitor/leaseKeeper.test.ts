@@ -48,10 +48,10 @@ test('T6: a phone whose timers were suspended past the deadline has no valid lea
 });
 
 test("fault: setting the phone's clock back an hour does not extend the lease", async (t) => {
-  const { lease, advanceTime } = await openFakeVncSession(t, { server: { renew: failOffline } });
+  const { lease, advanceTime } = await openFakeVncSession(t);
   const wrongTime = Date.now() - 3_600_000;
   t.mock.method(Date, 'now', () => wrongTime);
-  await advanceTime(25_000);
+  await advanceTime(25_000, { runsTimers: false });
   assert.equal(lease.isValid(), false);
 });
 
@@ -190,4 +190,13 @@ test('a take-over that is cancelled in flight is withdrawn after it has arrived'
   await advanceTime(400);
 
   assert.deepEqual(messages, ['api.withdraw']);
+});
+
+test('a take-over that is confirmed after the connection has ended is not sent', async (t) => {
+  const server = { acquire: refuseWith(null) };
+  const { connection, lease, messages, advanceTime } = await openFakeVncSession(t, { server });
+  connection.close();
+  lease.takeOver();
+  await advanceTime();
+  assert.equal(messages.includes('api.takeOver'), false);
 });
