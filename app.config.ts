@@ -1,4 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 /** .env.example describes each variable. */
 const REQUIRED_VARIABLES = [
@@ -10,6 +11,9 @@ const REQUIRED_VARIABLES = [
   'GOOGLE_MAPS_ANDROID_API_KEY',
   'GOOGLE_MAPS_IOS_API_KEY',
 ] as const;
+
+/** Android's default of 6 MB is too small for the saved lists of a large fleet. */
+const STORAGE_LIMIT = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' } as const;
 
 type BuildEnv = Record<(typeof REQUIRED_VARIABLES)[number], string>;
 
@@ -30,6 +34,15 @@ function parseServerUrl(serverUrl: string) {
   return { host: url.hostname, port: Number(url.port || defaultPort), useTls };
 }
 
+function addStorageLimit(config: Partial<ExpoConfig>): ExpoConfig {
+  return withGradleProperties(config as ExpoConfig, (gradleConfig) => {
+    const otherItems = gradleConfig.modResults.filter(
+      (item) => item.type !== 'property' || item.key !== STORAGE_LIMIT.key,
+    );
+    return { ...gradleConfig, modResults: [...otherItems, STORAGE_LIMIT] };
+  });
+}
+
 /** Adds the maker's server and keys to the static settings in app.json. */
 export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   const env = readBuildEnv(process.env);
@@ -44,7 +57,7 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
     region: env.FIREBASE_REGION,
   };
   return {
-    ...config,
+    ...addStorageLimit(config),
     plugins: [...(config.plugins ?? []), ['react-native-maps', mapKeys]],
     extra: { defaultServer: { ...parseServerUrl(env.SERVER_URL), firebase } },
   };

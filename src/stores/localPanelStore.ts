@@ -23,11 +23,18 @@ export async function loadLocalPanels(): Promise<void> {
   useLocalPanelStore.setState({ panels: (await savedLocalPanels.load()) ?? [] });
 }
 
-function changePanels(change: (panels: LocalDevice[]) => LocalDevice[]): Promise<void> {
-  const changedPanels = change(useLocalPanelStore.getState().panels);
-  const panels = sortBy(changedPanels, [(panel) => getNaturalSortKey(panel.name)]);
-  useLocalPanelStore.setState({ panels });
-  return savedLocalPanels.save(panels);
+/** A change that cannot be saved is undone, so that the list shows what a restart would show. */
+async function changePanels(change: (panels: LocalDevice[]) => LocalDevice[]): Promise<void> {
+  const { getState, setState } = useLocalPanelStore;
+  const previousPanels = getState().panels;
+  const panels = sortBy(change(previousPanels), [(panel) => getNaturalSortKey(panel.name)]);
+  setState({ panels });
+  try {
+    await savedLocalPanels.save(panels);
+  } catch (error) {
+    if (getState().panels === panels) setState({ panels: previousPanels });
+    throw error;
+  }
 }
 
 function changePanel(panelId: string, changes: Partial<LocalDevice>): Promise<void> {

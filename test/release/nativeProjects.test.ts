@@ -49,6 +49,10 @@ test('Android backs up no app data', () => {
   assert.equal(Manifest.getMainApplication(androidManifest).$['android:allowBackup'], 'false');
 });
 
+test('Android can save 64 MB of data', () => {
+  assert.match(readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=64$/m);
+});
+
 test('both platforms allow a server on plain HTTP', () => {
   const { $: attributes } = Manifest.getMainApplication(androidManifest);
   assert.equal(attributes['android:usesCleartextTraffic'], 'true');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Half of the 2 MB that Android can read from one saved row. */
+/** For all previews together, since a preview can be a whole image in a data URL. */
 const MAX_SAVED_PREVIEW_LENGTH = 1_000_000;
 
 export const savedProjectsSchema = z.array(

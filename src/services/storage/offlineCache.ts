@@ -13,7 +13,7 @@ interface CachedSource<Value> {
   schema: z.ZodType<Value>;
   /** Subscribes to the value on the server. */
   watch(onValue: (value: Value) => void): () => void;
-  /** Reduces a value that can grow without bound. Android cannot read a saved row above 2 MB. */
+  /** Reduces a value that can grow without bound. */
   limitSavedCopy?(value: Value): Value;
 }
 

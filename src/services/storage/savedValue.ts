@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+import { readText, writeText } from './chunkedText';
+
 /** Stored with every value. A change of any saved shape needs a new version and a migration. */
 const FORMAT_VERSION = 1;
 
@@ -16,14 +18,14 @@ export function defineSavedValue<Value>(key: string, schema: z.ZodType<Value>): 
   return {
     async load() {
       try {
-        const json = await AsyncStorage.getItem(key);
-        return json === null ? null : envelopeSchema.parse(JSON.parse(json)).value;
+        const json = await readText(key);
+        return json === '' ? null : envelopeSchema.parse(JSON.parse(json)).value;
       } catch (error) {
         console.warn(`Ignoring the unreadable saved value "${key}"`, error);
         return null;
       }
     },
-    save: (value) => AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value })),
+    save: (value) => writeText(key, JSON.stringify({ version: FORMAT_VERSION, value })),
     remove: () => AsyncStorage.removeItem(key),
   };
 }
