@@ -26,7 +26,9 @@ jest.mock('@shopify/react-native-skia', () => ({
   MipmapMode: {},
 }));
 jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
   getIpAddressAsync: async () => '192.0.2.2',
+  getNetworkStateAsync: async () => ({ type: 'WIFI' }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({
