@@ -3,7 +3,7 @@ import { getTimestamp, type DatabaseContext } from '../context';
 import { getExisting } from '../database/snapshots';
 import { mapChunks } from '../database/transactions';
 import { retryOnConflict } from '../database/writeConflicts';
-import { readBoundDevices } from '../units/boundDevices';
+import { readBoundDevices, updateBoundDevice } from '../units/boundDevices';
 import type { UnitSnapshot } from '../units/unit';
 import { getDeadline, isOverdue } from './deadlines';
 
@@ -19,13 +19,12 @@ async function commitOffline(context: DatabaseContext, refs: UnitSnapshot['ref']
   const batch = context.db.batch();
   for (const unit of overdueUnits) {
     batch.update(unit.ref, OFFLINE_STATE, { lastUpdateTime: unit.updateTime });
-    const device = devicesBySerial.get(unit.id);
-    if (!device) continue;
+    const boundDevice = devicesBySerial.get(unit.id);
+    if (!boundDevice) continue;
 
-    const { snapshot } = device;
     const event = { type: 'offline', eventKey: getDeadline(unit), raisedAt } as const;
-    const alarm = buildAlarm(context, device, event);
-    batch.update(snapshot.ref, OFFLINE_STATE, { lastUpdateTime: snapshot.updateTime });
+    const alarm = buildAlarm(context, boundDevice, event);
+    updateBoundDevice(context, batch, boundDevice, OFFLINE_STATE);
     batch.create(alarm.ref, alarm.data);
   }
   await batch.commit();

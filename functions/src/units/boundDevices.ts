@@ -1,18 +1,18 @@
 import { compact, groupBy } from 'es-toolkit';
-import type { Timestamp } from 'firebase-admin/firestore';
+import type { Timestamp, WriteBatch } from 'firebase-admin/firestore';
 
 import type { Device } from '@/shared/documents/device';
 import { getShareId, type Share } from '@/shared/documents/share';
 
 import type { DatabaseContext } from '../context';
-import { getExisting, type Snapshot } from '../database/snapshots';
+import { getExisting } from '../database/snapshots';
 import type { UnitSnapshot } from './unit';
 
-export interface BoundDevice {
-  snapshot: Snapshot<Device<Timestamp>>;
+interface BoundDevice {
   deviceId: string;
   device: Device<Timestamp>;
   shares: Share<Timestamp>[];
+  updateTime: Timestamp;
 }
 
 /**
@@ -25,23 +25,24 @@ export async function readBoundDevices(
 ): Promise<Map<string, BoundDevice>> {
   const deviceIds = compact(units.map((unit) => unit.data().deviceId));
   const deviceRefs = deviceIds.map((deviceId) => collections.devices.doc(deviceId));
-  const devices = (await getExisting(db, deviceRefs)).filter((device) => device.data().ownerId);
+  const ownedDevices = (await getExisting(db, deviceRefs))
+    .map((snapshot) => ({
+      deviceId: snapshot.id,
+      device: snapshot.data(),
+      updateTime: snapshot.updateTime,
+    }))
+    .filter(({ device }) => device.ownerId !== null);
 
-  const shareRefs = devices.flatMap((device) =>
-    device.data().guestIds.map((guestId) => collections.shares.doc(getShareId(device.id, guestId))),
+  const shareRefs = ownedDevices.flatMap(({ deviceId, device }) =>
+    device.guestIds.map((guestId) => collections.shares.doc(getShareId(deviceId, guestId))),
   );
   const shares = (await getExisting(db, shareRefs)).map((share) => share.data());
   const sharesByDeviceId = groupBy(shares, (share) => share.deviceId);
 
   return new Map(
-    devices.map((snapshot) => [
-      snapshot.data().serial,
-      {
-        snapshot,
-        deviceId: snapshot.id,
-        device: snapshot.data(),
-        shares: sharesByDeviceId[snapshot.id] ?? [],
-      },
+    ownedDevices.map((owned) => [
+      owned.device.serial,
+      { ...owned, shares: sharesByDeviceId[owned.deviceId] ?? [] },
     ]),
   );
 }
@@ -51,4 +52,14 @@ export async function readBoundDevice(
   unit: UnitSnapshot,
 ): Promise<BoundDevice | undefined> {
   return (await readBoundDevices(context, [unit])).get(unit.id);
+}
+
+/** The commit of `batch` fails with a write conflict if the device has changed since it was read. */
+export function updateBoundDevice(
+  { collections }: DatabaseContext,
+  batch: WriteBatch,
+  { deviceId, updateTime }: BoundDevice,
+  fields: Partial<Device<Timestamp>>,
+): void {
+  batch.update(collections.devices.doc(deviceId), fields, { lastUpdateTime: updateTime });
 }

@@ -6,7 +6,7 @@ import type { Device } from '@/shared/documents/device';
 import { buildAlarm } from '../alarms/buildAlarm';
 import { getTimestamp, type DatabaseContext } from '../context';
 import type { Heartbeat } from '../gateway/panelSchemas';
-import { readBoundDevice } from './boundDevices';
+import { readBoundDevice, updateBoundDevice } from './boundDevices';
 import { hasMoved } from './position';
 import type { Unit, UnitSnapshot } from './unit';
 
@@ -52,18 +52,16 @@ export async function recordHeartbeat(
   const previous = unit.data();
   const next = applyHeartbeat(previous, heartbeat, now);
   const affectsDevice = MIRRORED_FIELDS.some((field) => next[field] !== previous[field]);
-  const device = affectsDevice ? await readBoundDevice(context, unit) : undefined;
+  const boundDevice = affectsDevice ? await readBoundDevice(context, unit) : undefined;
 
   const batch = context.db.batch();
   batch.update(unit.ref, next, { lastUpdateTime: unit.updateTime });
-  if (device) {
-    const { snapshot } = device;
-    const update = buildDeviceUpdate(next, snapshot.data());
-    batch.update(snapshot.ref, update, { lastUpdateTime: snapshot.updateTime });
+  if (boundDevice) {
+    updateBoundDevice(context, batch, boundDevice, buildDeviceUpdate(next, boundDevice.device));
   }
-  if (device && !previous.online) {
+  if (boundDevice && !previous.online) {
     const event = { type: 'online', eventKey: now.toMillis(), raisedAt: now } as const;
-    const alarm = buildAlarm(context, device, event);
+    const alarm = buildAlarm(context, boundDevice, event);
     batch.create(alarm.ref, alarm.data);
   }
   await batch.commit();
