@@ -1,5 +1,5 @@
 import { getTimestamp, type DatabaseContext } from '../context';
-import { isAlreadyExists } from '../database/writeConflicts';
+import { createIfAbsent } from '../database/writeConflicts';
 import type { PanelAlarm } from '../gateway/panelSchemas';
 import { readBoundDevice } from '../units/boundDevices';
 import type { UnitSnapshot } from '../units/unit';
@@ -11,14 +11,10 @@ export async function raiseCustomAlarm(
   unit: UnitSnapshot,
   { id, text }: PanelAlarm,
 ): Promise<void> {
-  const device = await readBoundDevice(context, unit);
-  if (!device) return;
+  const boundDevice = await readBoundDevice(context, unit);
+  if (!boundDevice) return;
 
   const raisedAt = getTimestamp(context);
-  const alarm = buildAlarm(context, device, { type: 'custom', eventKey: id, raisedAt, text });
-  try {
-    await alarm.ref.create(alarm.data);
-  } catch (error) {
-    if (!isAlreadyExists(error)) throw error;
-  }
+  const alarm = buildAlarm(context, boundDevice, { type: 'custom', eventKey: id, raisedAt, text });
+  await createIfAbsent(alarm.ref, alarm.data);
 }

@@ -1,13 +1,13 @@
 import type { DatabaseContext } from '../context';
-import { endLease, holdsLease, withdrawRequest, type Lease } from './unitControl';
+import { releaseLease, withdrawRequest, type Lease } from './unitControl';
 import { getControlCollection, updateControl } from './updateControl';
 
-/** The holder may be cut off from the server and still sending input, so the lease runs out. */
+/** The holder may be cut off from the server and still sending input, so the lease must expire. */
 async function waitForLeaseEnd(context: DatabaseContext, serial: string, lease: Lease | null) {
   if (!lease) return;
   await context.clock.sleep(Math.max(0, lease.expiresAt - context.clock.now()));
   await updateControl(context, serial, (control, now) =>
-    holdsLease(control, lease.user.id, lease.id) ? endLease(control, now) : control,
+    releaseLease(control, lease.user.id, lease.id, now),
   );
 }
 

@@ -6,7 +6,7 @@ import type { Rights } from '@/shared/rights';
 import { buildActivity } from '../activity/buildActivity';
 import type { Handler } from '../api/handler';
 import { getTimestamp, type DatabaseContext } from '../context';
-import { isAlreadyExists } from '../database/writeConflicts';
+import { createIfAbsent } from '../database/writeConflicts';
 import type { ReportedVnc } from '../units/unit';
 import { authorize } from './authorize';
 import type { Claimant } from './unitControl';
@@ -25,11 +25,7 @@ async function logWatch(context: DatabaseContext, { deviceId, user }: Claimant):
   const intervalIndex = Math.floor(occurredAt.toMillis() / WATCH_LOG_INTERVAL_MS);
   const entryId = uuidV5(`${user.id}:${intervalIndex}`, deviceId);
   const entry = buildActivity({ type: 'watched' }, { deviceId, occurredAt, actor: user });
-  try {
-    await context.collections.activity.doc(entryId).create(entry);
-  } catch (error) {
-    if (!isAlreadyExists(error)) throw error;
-  }
+  await createIfAbsent(context.collections.activity.doc(entryId), entry);
 }
 
 export const getVncAccess: Handler<'getVncAccess'> = async (context, input) => {

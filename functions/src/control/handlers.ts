@@ -8,9 +8,9 @@ import {
   acquireLease,
   addRequest,
   declineRequest,
-  endLease,
   forceRequest,
   holdsLease,
+  releaseLease,
   renewLease,
   withdrawRequest,
   type UnitControl,
@@ -67,7 +67,7 @@ export const controlHandlers: Handlers<typeof controlOperations> = {
 
   async releaseControl(context, { serial, leaseId }) {
     await updateControl(context, serial, (current, now) =>
-      holdsLease(current, context.userId, leaseId) ? endLease(current, now) : current,
+      releaseLease(current, context.userId, leaseId, now),
     );
   },
 

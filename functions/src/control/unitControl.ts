@@ -35,11 +35,15 @@ export function getSuccessor({ request }: UnitControl): ControlRequest | null {
   return request?.status === 'declined' ? null : request;
 }
 
+export function getOccupant(control: UnitControl): Lease | ControlRequest | null {
+  return control.lease ?? getSuccessor(control);
+}
+
 export function holdsLease({ lease }: UnitControl, userId: string, leaseId: string): boolean {
   return lease?.id === leaseId && lease.user.id === userId;
 }
 
-export function endLease(control: UnitControl, endedAt: number): UnitControl {
+function endLease(control: UnitControl, endedAt: number): UnitControl {
   const successor = getSuccessor(control);
   const expiresAt = endedAt + RESERVATION_DURATION_MS;
   const isWaiting = successor !== null && successor.expiresAt > endedAt;
@@ -75,6 +79,15 @@ export function acquireLease(
   if (successor && successor.user.id !== claimant.user.id) return control;
   const lease = { ...claimant, id: leaseId, startedAt: now, expiresAt: now + LEASE_DURATION_MS };
   return { lease, request: null };
+}
+
+export function releaseLease(
+  control: UnitControl,
+  userId: string,
+  leaseId: string,
+  now: number,
+): UnitControl {
+  return holdsLease(control, userId, leaseId) ? endLease(control, now) : control;
 }
 
 export function addRequest(control: UnitControl, claimant: Claimant, now: number): UnitControl {

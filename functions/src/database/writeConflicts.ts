@@ -1,21 +1,27 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
+import { GrpcStatus, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
 
-const CONFLICT_STATUSES: unknown[] = [
+/** The statuses of a `create` or a write with a precondition that lost to a concurrent write. */
+const CONFLICT_STATUSES = [
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.NOT_FOUND,
   GrpcStatus.ABORTED,
 ];
 
-/** Returns true if a `create` or a write with a precondition lost to a concurrent write. */
-function isWriteConflict(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && CONFLICT_STATUSES.includes(error.code);
+function hasStatus(error: unknown, status: GrpcStatus): boolean {
+  return error instanceof Error && 'code' in error && error.code === status;
 }
 
-/** Returns true if a `create` failed because the document exists. */
-export function isAlreadyExists(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
+export async function createIfAbsent<Document extends DocumentData>(
+  ref: DocumentReference<Document, Document>,
+  document: Document,
+): Promise<void> {
+  try {
+    await ref.create(document);
+  } catch (error) {
+    if (!hasStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+  }
 }
 
 /** Optimistic concurrency: repeats `readAndWrite` until its preconditions hold. */
@@ -25,6 +31,6 @@ export function retryOnConflict<Result>(readAndWrite: () => Promise<Result>): Pr
     minTimeout: 10,
     maxTimeout: 300,
     randomize: true,
-    shouldRetry: ({ error }) => isWriteConflict(error),
+    shouldRetry: ({ error }) => CONFLICT_STATUSES.some((status) => hasStatus(error, status)),
   });
 }
