@@ -14,7 +14,7 @@ import { startScheduler } from '../stack/startScheduler';
 import { browserTarget } from './browserTarget';
 import { formatLabel, formatLogins, formatOutboxMessage } from './formatOutput';
 import { createPhoneTarget } from './phoneTarget';
-import { HELP_TEXT, runCommand } from './runCommand';
+import { HELP_TEXT, runPanelCommand } from './runPanelCommand';
 import type { Target } from './target';
 
 function createFleetPanels(target: Target) {
@@ -78,6 +78,6 @@ runUntilShutdown(async () => {
   await printSummary(target);
 
   for await (const line of createInterface({ input: process.stdin })) {
-    console.log(await runCommand(line, panels).catch(String));
+    console.log(await runPanelCommand(line, panels).catch(String));
   }
 });

@@ -8,8 +8,8 @@ import { serialSchema } from '@/shared/validation/label';
 
 import { createDatabaseContext, type DatabaseContext } from '../../functions/src/context';
 import { freeUnit } from '../../functions/src/devices/freeUnit';
-import { readEnvironment } from '../cli/settings';
 import { resolveUserPath, runCommand } from '../cli/runCommand';
+import { readEnvironment } from '../cli/settings';
 import { parseSerials } from './parseSerials';
 import { provisionUnits } from './provisionUnits';
 import { reissueLabel } from './reissueLabel';

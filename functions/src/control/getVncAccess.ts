@@ -8,7 +8,7 @@ import type { Handler } from '../api/handler';
 import { getTimestamp, type DatabaseContext } from '../context';
 import { createIfAbsent } from '../database/writeConflicts';
 import type { ReportedVnc } from '../units/unit';
-import { authorize } from './authorize';
+import { authorizeCaller } from './authorizeCaller';
 import type { Claimant } from './unitControl';
 
 /** Every reconnect and every page of the grid fetches access, which would flood the log. */
@@ -31,7 +31,7 @@ async function logWatch(context: DatabaseContext, { deviceId, user }: Claimant):
 export const getVncAccess: Handler<'getVncAccess'> = async (context, input) => {
   // The unit is read first: rights read earlier could predate a revocation that its passwords follow.
   const vnc = (await context.collections.units.doc(input.serial).get()).data()?.vnc;
-  const { device, rights, claimant } = await authorize(context, input, 'canView');
+  const { device, rights, claimant } = await authorizeCaller(context, input, 'canView');
   if (!vnc) throw new AppError('vnc-not-reported');
 
   const { hosts, port, name } = vnc;

@@ -2,7 +2,7 @@ import type { controlOperations } from '@/shared/api/controlOperations';
 
 import type { Handlers } from '../api/handler';
 import { assertOwner } from '../devices/access';
-import { authorize } from './authorize';
+import { authorizeCaller } from './authorizeCaller';
 import { getVncAccess } from './getVncAccess';
 import {
   acquireLease,
@@ -30,7 +30,7 @@ export const controlHandlers: Handlers<typeof controlOperations> = {
   getVncAccess,
 
   async acquireControl(context, { leaseId, ...unit }) {
-    const { claimant } = await authorize(context, unit, 'canOperate');
+    const { claimant } = await authorizeCaller(context, unit, 'canOperate');
     const control = await updateControl(context, unit.serial, (current, now) =>
       acquireLease(current, claimant, leaseId, now),
     );
@@ -41,7 +41,7 @@ export const controlHandlers: Handlers<typeof controlOperations> = {
   },
 
   async renewControl(context, { leaseId, ...unit }) {
-    const { claimant } = await authorize(context, unit, 'canOperate');
+    const { claimant } = await authorizeCaller(context, unit, 'canOperate');
     const control = await updateControl(context, unit.serial, (current, now) =>
       renewLease(current, claimant, leaseId, now),
     );
@@ -51,12 +51,12 @@ export const controlHandlers: Handlers<typeof controlOperations> = {
   },
 
   async requestControl(context, unit) {
-    const { claimant } = await authorize(context, unit, 'canOperate');
+    const { claimant } = await authorizeCaller(context, unit, 'canOperate');
     await updateControl(context, unit.serial, (current, now) => addRequest(current, claimant, now));
   },
 
   async takeOverControl(context, unit) {
-    const { device, claimant } = await authorize(context, unit, 'canOperate');
+    const { device, claimant } = await authorizeCaller(context, unit, 'canOperate');
     assertOwner(context.userId, device);
     await updateControl(context, unit.serial, (current, now) =>
       forceRequest(current, claimant, now),

@@ -21,14 +21,14 @@ export class GatewayError extends Error {
   }
 }
 
-function toGatewayError(error: unknown): GatewayError {
+function convertToGatewayError(error: unknown): GatewayError {
   if (error instanceof GatewayError) return error;
   logger.error('Gateway request failed', error);
   return new GatewayError('internal', 'The server failed. Repeat the request.');
 }
 
 export const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
-  const { code, message } = toGatewayError(error);
+  const { code, message } = convertToGatewayError(error);
   if (code === 'unauthorized') response.set('WWW-Authenticate', 'Basic realm="panelhand"');
   response.status(STATUS_BY_CODE[code]).json({ error: code, message });
 };

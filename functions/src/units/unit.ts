@@ -7,7 +7,10 @@ import type { Label } from '@/shared/validation/label';
 import type { Snapshot } from '../database/snapshots';
 import { hashText } from '../security/hashing';
 
-/** Firestore limits a sequential index to 500 writes/s, so the deadline index is sharded. */
+/**
+ * Firestore limits a sequential index to 500 writes/s, so the deadline index is sharded. The query
+ * has three filters per shard, and Firestore allows 30 `in` values and 100 filters.
+ */
 export const UNIT_SHARD_COUNT = 30;
 
 /** The VNC access that a panel reported in its last heartbeat. */

@@ -23,7 +23,7 @@ const MAX_SHARE_DURATION_MS = 366 * 24 * 60 * 60 * 1000;
 const MAX_SHARE_TIME = Date.UTC(2200, 0);
 
 /** A duration counts from the server's clock, so a wrong phone clock cannot change it. */
-export const shareExpirySchema = z.discriminatedUnion('type', [
+const shareExpirySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('never') }),
   z.object({ type: z.literal('after'), durationMs: z.int().positive().max(MAX_SHARE_DURATION_MS) }),
   z.object({ type: z.literal('at'), time: z.int().positive().max(MAX_SHARE_TIME) }),

@@ -32,7 +32,7 @@ const PANEL_COMMANDS: Record<string, PanelCommand> = {
 };
 
 /** Runs one line typed into the terminal, and resolves to the text to print. */
-export async function runCommand(line: string, panels: LabeledPanel[]): Promise<string> {
+export async function runPanelCommand(line: string, panels: LabeledPanel[]): Promise<string> {
   const [name = '', serial, ...words] = line.trim().split(/\s+/);
   if (name.toLowerCase() === 'list') return formatPanels(panels);
 

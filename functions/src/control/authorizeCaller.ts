@@ -6,7 +6,7 @@ import type { MemberContext } from '../context';
 import { getEffectiveRights } from '../devices/access';
 
 /** Throws unless the caller has `requiredRight` on the device and `serial` is still its unit. */
-export async function authorize(
+export async function authorizeCaller(
   context: MemberContext,
   { deviceId, serial }: { deviceId: string; serial: string },
   requiredRight: 'canView' | 'canOperate',
