@@ -28,6 +28,14 @@ test('a deleted device keeps neither its owner nor the text that they entered', 
   assert.deepEqual({ ownerId, name, notes }, { ownerId: null, name: '', notes: '' });
 });
 
+test('a deleted device keeps no position', async () => {
+  const { backend, owner, device } = await createSharedDevice();
+  await backend.context.collections.devices.doc(device.id).update({ lat: 48, lng: 11 });
+  await owner.call('deleteDevice', { deviceId: device.id });
+  const { lat, lng } = await backend.readDocument(`devices/${device.id}`);
+  assert.deepEqual([lat, lng], [null, null]);
+});
+
 test("a second deletion does not unbind the unit from the next owner's device", async () => {
   const { backend, owner, guest, device } = await createSharedDevice();
   await owner.call('deleteDevice', { deviceId: device.id });

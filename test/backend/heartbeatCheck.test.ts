@@ -12,6 +12,12 @@ import { UNIT_SHARD_COUNT } from '../../functions/src/units/unit';
 import { createConnectedPanel } from './support/connectedPanel';
 import { simulateSchedule } from './support/simulateSchedule';
 
+const SITE_REPORT = {
+  lat: 48,
+  lng: 11,
+  vnc: { hosts: ['192.0.2.10'], port: 5900, name: 'Panel', epoch: 1 },
+};
+
 /** Creates a panel that sent a heartbeat at second 0. */
 async function createOnlinePanel() {
   const connected = await createConnectedPanel();
@@ -104,6 +110,31 @@ test('the silence of a replaced unit does not take the device offline', async ()
   assert.equal((await backend.readDocument(`units/${panel.serial}`)).online, false);
   assert.equal((await online.readDevice()).online, true);
   assert.deepEqual(await online.readOfflineSeconds(), []);
+});
+
+test('the next owner does not learn the site that a panel reported after its deletion', async () => {
+  const { context, clock, backend, owner, panel, sendHeartbeat } = await createOnlinePanel();
+  await owner.call('deleteDevice', { deviceId: panel.id });
+  await sendHeartbeat(SITE_REPORT);
+  clock.advance(90_000);
+  await checkHeartbeats(context);
+
+  const nextOwner = await backend.addMember('Next Owner');
+  const { deviceId } = await nextOwner.call('addDevice', panel);
+  assert.equal((await backend.readDocument(`devices/${deviceId}`)).lat, null);
+  await assert.rejects(nextOwner.call('getVncAccess', { deviceId, serial: panel.serial }), {
+    code: 'vnc-not-reported',
+  });
+});
+
+test('an owned panel keeps its VNC address when it goes offline', async () => {
+  const { context, clock, owner, panel, sendHeartbeat } = await createOnlinePanel();
+  await sendHeartbeat(SITE_REPORT);
+  clock.advance(90_000);
+  await checkHeartbeats(context);
+
+  const access = await owner.call('getVncAccess', { deviceId: panel.id, serial: panel.serial });
+  assert.deepEqual(access.addresses, [{ host: '192.0.2.10', port: 5900 }]);
 });
 
 test('A3: panels that stop together get one alarm each, in every shard', async () => {

@@ -11,11 +11,11 @@ import { NO_RIGHTS } from '@/shared/rights';
 import { buildActivity, type NamedUser } from '../activity/buildActivity';
 import { getTimestamp, type DatabaseContext } from '../context';
 import { deleteMember, getMemberIndexRef } from '../groups/groupMembers';
+import { CLEARED_SITE_FIELDS } from '../units/unit';
 import { hasAccess } from './access';
 import type { DeviceState } from './deviceState';
 
-/** The reported position and addresses would show the next owner the previous owner's site. */
-const UNBOUND_UNIT_FIELDS = { deviceId: null, lat: null, lng: null, vnc: null };
+const UNBOUND_UNIT_FIELDS = { deviceId: null, ...CLEARED_SITE_FIELDS };
 
 /** What an operation changes on one device. `writeDeviceChange` derives everything else. */
 export interface DeviceChange {

@@ -5,9 +5,9 @@ import { getActiveShare, getGuest } from '../shares/mutations';
 import { assertOwner } from './access';
 import type { DeviceChange, DeviceMutation } from './deviceChange';
 
-/** The document stays until the clean-up, so the text that its owner entered is cleared now. */
+/** The document stays until the clean-up, so its position and its owner's text are cleared now. */
 export const DELETION: DeviceChange = {
-  fields: { ownerId: null, name: '', notes: '', vncAddress: null },
+  fields: { ownerId: null, name: '', notes: '', vncAddress: null, lat: null, lng: null },
   shares: [],
   activity: [{ event: { type: 'deleted' }, actor: null }],
 };

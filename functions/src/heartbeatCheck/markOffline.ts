@@ -4,10 +4,13 @@ import { getExisting } from '../database/snapshots';
 import { mapChunks } from '../database/transactions';
 import { retryOnConflict } from '../database/writeConflicts';
 import { readBoundDevices, updateBoundDevice } from '../units/boundDevices';
-import type { UnitSnapshot } from '../units/unit';
+import { CLEARED_SITE_FIELDS, type UnitSnapshot } from '../units/unit';
 import { getDeadline, isOverdue } from './deadlines';
 
 const OFFLINE_STATE = { online: false, onlineSince: null };
+
+/** A deleted or replaced panel reports its site again for as long as it runs there. */
+const UNBOUND_OFFLINE_STATE = { ...OFFLINE_STATE, ...CLEARED_SITE_FIELDS };
 
 async function commitOffline(context: DatabaseContext, refs: UnitSnapshot['ref'][]): Promise<void> {
   const raisedAt = getTimestamp(context);
@@ -18,8 +21,9 @@ async function commitOffline(context: DatabaseContext, refs: UnitSnapshot['ref']
   const devicesBySerial = await readBoundDevices(context, overdueUnits);
   const batch = context.db.batch();
   for (const unit of overdueUnits) {
-    batch.update(unit.ref, OFFLINE_STATE, { lastUpdateTime: unit.updateTime });
     const boundDevice = devicesBySerial.get(unit.id);
+    const unitState = boundDevice ? OFFLINE_STATE : UNBOUND_OFFLINE_STATE;
+    batch.update(unit.ref, unitState, { lastUpdateTime: unit.updateTime });
     if (!boundDevice) continue;
 
     const event = { type: 'offline', eventKey: getDeadline(unit), raisedAt } as const;

@@ -13,6 +13,9 @@ import { hashText } from '../security/hashing';
  */
 export const UNIT_SHARD_COUNT = 30;
 
+/** Clears the reported fields that would show a unit's next owner the previous owner's site. */
+export const CLEARED_SITE_FIELDS = { lat: null, lng: null, vnc: null };
+
 /** The VNC access that a panel reported in its last heartbeat. */
 export interface ReportedVnc {
   hosts: string[];
