@@ -1,7 +1,11 @@
 import type { IncomingMessage } from 'node:http';
 
-/** Google's front end appends the client's address to X-Forwarded-For; clients set the rest. */
-export function getClientIp(request: IncomingMessage): string {
-  const forwardedFor = String(request.headers['x-forwarded-for'] ?? '');
-  return forwardedFor.split(',').at(-1)?.trim() || request.socket.remoteAddress || 'unknown';
+import { ipKeyGenerator } from 'express-rate-limit';
+
+/** Returns the client's IPv4 address or IPv6 subnet, since an IPv6 client has many addresses. */
+export function getClientIp({ headers, socket }: IncomingMessage): string {
+  // Google's front end appends the client's address; the client can set the earlier entries.
+  const forwardedFor = String(headers['x-forwarded-for'] ?? '');
+  const forwardedIp = forwardedFor.split(',').at(-1)?.trim();
+  return ipKeyGenerator(forwardedIp || socket.remoteAddress || 'unknown');
 }
