@@ -3,7 +3,11 @@ import { test } from 'node:test';
 
 import { range } from 'es-toolkit';
 
-import { CODES_PER_IDENTIFIER, CODES_PER_REQUESTER } from '../../functions/src/accounts/sendCode';
+import {
+  CODES_PER_IDENTIFIER,
+  CODES_PER_REQUESTER,
+  SMS_PER_SERVER,
+} from '../../functions/src/accounts/sendCode';
 import {
   createAccountBackend,
   EMAIL,
@@ -12,6 +16,7 @@ import {
   PASSWORD,
   PHONE,
 } from './support/accountBackend';
+import { setAttemptCount } from './support/setAttemptCount';
 
 const SIGN_IN_REQUEST = { identifier: PHONE, purpose: 'signIn', language: 'en' };
 
@@ -170,4 +175,18 @@ test('the codes that one IP address requests are limited across identifiers', as
     await backend.requestCode(`engineer-${index}@example.com`, 'register');
   }
   await assert.rejects(backend.requestCode(EMAIL, 'register'), { code: 'rate-limited' });
+});
+
+test('SMS codes are limited across numbers and IP addresses', async () => {
+  const backend = createAccountBackend();
+  await setAttemptCount(backend, SMS_PER_SERVER, 'server', SMS_PER_SERVER.maxAttempts - 1);
+  await backend.createCaller(undefined, '192.0.2.1')('requestCode', SIGN_IN_REQUEST);
+  await assert.rejects(backend.requestCode('+491717654321', 'register'), { code: 'rate-limited' });
+  assert.equal(backend.outbox.sms.length, 1);
+});
+
+test('e-mail codes are sent while the SMS limit is reached', async () => {
+  const backend = createAccountBackend();
+  await setAttemptCount(backend, SMS_PER_SERVER, 'server', SMS_PER_SERVER.maxAttempts);
+  await assert.doesNotReject(backend.requestCode(EMAIL, 'register'));
 });

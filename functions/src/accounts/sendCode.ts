@@ -1,7 +1,7 @@
 import { logger } from 'firebase-functions/logger';
 
 import type { Language } from '@/shared/documents/user';
-import { AppError } from '@/shared/errors';
+import { AppError, hasErrorCode } from '@/shared/errors';
 import { getIdentifierKind } from '@/shared/validation/identifier';
 
 import type { Context } from '../context';
@@ -25,6 +25,13 @@ export const CODES_PER_REQUESTER: RateLimit = {
   windowMs: HOUR_MS,
 };
 
+/** Bounds the maker's bill if a script requests codes for many numbers from many IP addresses. */
+export const SMS_PER_SERVER: RateLimit = {
+  name: 'sms-per-server',
+  maxAttempts: 200,
+  windowMs: HOUR_MS,
+};
+
 interface CodeRequest {
   language: Language;
   /** The caller's user id, or the IP address of a signed-out caller. */
@@ -33,13 +40,17 @@ interface CodeRequest {
 
 type SendMessage = (message: { subject: string; text: string }) => Promise<void>;
 
-function selectSender({ mailSender, smsSender }: Context, to: string): SendMessage {
+function selectSender(context: Context, to: string): SendMessage {
+  const { mailSender, smsSender } = context;
   if (getIdentifierKind(to) === 'email') {
     if (!mailSender) throw new AppError('mail-not-offered');
     return (message) => mailSender.sendMail({ to, ...message });
   }
   if (!smsSender) throw new AppError('sms-not-offered');
-  return ({ text }) => smsSender.sendSms({ to, text });
+  return async ({ text }) => {
+    await consumeAttempt(context, SMS_PER_SERVER, 'server');
+    await smsSender.sendSms({ to, text });
+  };
 }
 
 /** Sends a new code to `scope.identifier`, by e-mail or SMS. */
@@ -57,6 +68,7 @@ export async function sendCode(
     } catch (cause) {
       logger.error(`Cannot send a code for purpose "${scope.purpose}"`, cause);
       await refundAttempt(context, CODES_PER_IDENTIFIER, scope.identifier);
+      if (hasErrorCode(cause, 'rate-limited')) throw cause;
       throw new AppError('code-not-sent', {}, { cause });
     }
   });

@@ -19,7 +19,7 @@ interface RateLimitCounter {
   expiresAt: Timestamp;
 }
 
-function getCounterRef({ db }: DatabaseContext, limit: RateLimit, subject: string) {
+export function getCounterRef({ db }: DatabaseContext, limit: RateLimit, subject: string) {
   const counters = getCollection<RateLimitCounter>(db, 'rateLimits');
   return counters.doc(hashText(`${limit.name}:${subject}`));
 }
