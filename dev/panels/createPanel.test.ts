@@ -132,8 +132,10 @@ test('a new epoch disconnects the viewers and releases their input', async (t) =
 
 test('a silent viewer is disconnected, which releases its input', async (t) => {
   const panel = await startPanel(t);
+  t.mock.timers.enable({ apis: ['setTimeout'] });
   await holdStopButton(panel);
 
+  t.mock.timers.tick(5000);
   await waitUntil(() => panel.getMachineState().pressedControl === null);
 
   assert.deepEqual(panel.getViewers(), []);

@@ -6,6 +6,7 @@ import { pick, range } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { WRONG_LABEL_LIMIT } from '../../functions/src/devices/verifyLabel';
+import { setRemainingAttempts } from './support/setRemainingAttempts';
 import { createTestBackend } from './support/testBackend';
 
 const WRONG_KEY = 'WRONGKEY1';
@@ -104,16 +105,17 @@ test('of several accounts that add one panel at once, exactly one succeeds', asy
 });
 
 test('after too many wrong keys even the right key is rate-limited', async () => {
-  const { owner, input } = await createFreeUnit();
-  for (let attempt = 0; attempt < WRONG_LABEL_LIMIT.maxAttempts; attempt++) {
-    await assert.rejects(owner.call('addDevice', { ...input, key: WRONG_KEY }));
-  }
+  const { backend, owner, input } = await createFreeUnit();
+  await setRemainingAttempts(backend, WRONG_LABEL_LIMIT, owner.id, 1);
+  await assert.rejects(owner.call('addDevice', { ...input, key: WRONG_KEY }), {
+    code: 'wrong-key',
+  });
   await assert.rejects(owner.call('addDevice', input), { code: 'rate-limited' });
 });
 
 test('panels added with the right key do not count towards the rate limit', async () => {
-  const { backend, owner } = await createFreeUnit();
-  const panelCount = WRONG_LABEL_LIMIT.maxAttempts + 1;
-  for (let index = 0; index < panelCount; index++) await backend.addDevice(owner);
-  assert.equal((await backend.readCollection('devices')).length, panelCount);
+  const { backend, owner, input } = await createFreeUnit();
+  await setRemainingAttempts(backend, WRONG_LABEL_LIMIT, owner.id, 1);
+  await backend.addDevice(owner);
+  await assert.doesNotReject(owner.call('addDevice', input));
 });

@@ -7,9 +7,9 @@ import { difference } from 'es-toolkit';
 import { LEASE_DURATION_MS } from '@/shared/api/controlOperations';
 import { getAlarmReadId } from '@/shared/documents/alarm';
 
-import { raiseCustomAlarm } from '../../functions/src/alarms/raiseCustomAlarm';
 import { saveLink } from '../../functions/src/messaging/links';
 import { COLLECTION_TABLE } from '../rules/support/collectionTable';
+import { raiseAlarm } from '../support/raiseAlarm';
 import { addGroup, shareDevice } from '../support/sharing';
 import { createAccountBackend, EMAIL, PASSWORD, PHONE } from './support/accountBackend';
 
@@ -30,11 +30,6 @@ async function createTeam() {
   return { backend, user, colleague, ownedDevice, sharedDevice, deleteAccount };
 }
 
-async function raiseAlarm({ context }, { serial }) {
-  const unit = await context.collections.units.doc(serial).get();
-  await raiseCustomAlarm(context, unit, { id: randomUUID(), text: 'Overheated' });
-}
-
 function callControl(member, operation, { id, serial }) {
   return member.call(operation, { deviceId: id, serial, leaseId: randomUUID() });
 }
@@ -47,8 +42,7 @@ async function exerciseEveryFeature({ backend, user, colleague, ownedDevice, sha
   await backend.requestCode(PHONE, 'signIn');
   await backend.signIn(EMAIL);
 
-  await raiseAlarm(backend, sharedDevice);
-  const [{ id: alarmId }] = await backend.readCollection('alarms');
+  const { id: alarmId } = await raiseAlarm(backend, sharedDevice);
   await user.call('acknowledgeAlarm', { alarmId });
   await alarmReads.doc(getAlarmReadId(user.id, alarmId)).create({ userId: user.id, alarmId });
 

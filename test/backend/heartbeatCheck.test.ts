@@ -5,10 +5,12 @@ import { range } from 'es-toolkit';
 import { WriteBatch } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
+import { getTimestamp } from '../../functions/src/context';
 import { checkHeartbeats } from '../../functions/src/heartbeatCheck/checkHeartbeats';
 import { findUnitsDueBy } from '../../functions/src/heartbeatCheck/deadlines';
 import { markOffline } from '../../functions/src/heartbeatCheck/markOffline';
 import { UNIT_SHARD_COUNT } from '../../functions/src/units/unit';
+import { writeFleet } from '../support/writeFleet';
 import { createConnectedPanel } from './support/connectedPanel';
 import { simulateSchedule } from './support/simulateSchedule';
 
@@ -138,12 +140,14 @@ test('an owned panel keeps its VNC address when it goes offline', async () => {
 });
 
 test('A3: panels that stop together get one alarm each, in every shard', async () => {
-  const { context, clock, backend, owner, gateway, readAlarms } = await createConnectedPanel();
-  const panels = await Promise.all(
-    range(UNIT_SHARD_COUNT).map((shard) => backend.addUnit({ shard })),
-  );
-  for (const panel of panels) await owner.call('addDevice', { ...panel, name: 'Line' });
-  await Promise.all(panels.map((panel) => gateway.post('heartbeat', panel)));
+  const { context, clock, owner, readAlarms } = await createConnectedPanel();
+  const panels = await writeFleet(context, owner.id, UNIT_SHARD_COUNT);
+  const lastHeartbeatAt = getTimestamp(context);
+  const batch = context.db.batch();
+  for (const [shard, { serial }] of panels.entries()) {
+    batch.update(context.collections.units.doc(serial), { shard, online: true, lastHeartbeatAt });
+  }
+  await batch.commit();
   clock.advance(90_000);
   await checkHeartbeats(context);
 

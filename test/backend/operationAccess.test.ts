@@ -6,8 +6,8 @@ import { isEqual, without } from 'es-toolkit';
 
 import { operations } from '@/shared/api/operations';
 
-import { raiseCustomAlarm } from '../../functions/src/alarms/raiseCustomAlarm';
 import { saveLink } from '../../functions/src/messaging/links';
+import { raiseAlarm } from '../support/raiseAlarm';
 import { addGroup, shareDevice } from '../support/sharing';
 import { OPERATION_TABLE, PEOPLE, WRITES, WRITES_NOTHING } from './support/operationTable';
 import { createTestBackend } from './support/testBackend';
@@ -38,7 +38,7 @@ async function addPeople(backend) {
 
 async function createScenario(setupCalls) {
   const backend = createTestBackend();
-  const { devices, units } = backend.context.collections;
+  const { devices } = backend.context.collections;
   const people = await addPeople(backend);
   const { owner, guest, formerGuest } = people;
   await saveLink(backend.context, owner.id, 'https://chat.example.com/owner');
@@ -48,10 +48,7 @@ async function createScenario(setupCalls) {
   await shareDevice(owner, device, guest);
   await shareDevice(owner, device, formerGuest);
   await formerGuest.call('leaveDevice', { deviceId: device.id });
-
-  const unit = await units.doc(device.serial).get();
-  await raiseCustomAlarm(backend.context, unit, { id: randomUUID(), text: 'Overheated' });
-  const [alarm] = await backend.readCollection('alarms');
+  const alarm = await raiseAlarm(backend, device);
 
   const input = {
     deviceId: device.id,

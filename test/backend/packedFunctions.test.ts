@@ -61,6 +61,8 @@ function readLockedVersions(lockPath) {
     .map(([path, { version }]) => `${path.split('node_modules/').at(-1)}@${version}`);
 }
 
+const manifest = await readManifest();
+
 test('the packed functions are one bundle, its lock file and its parameters', () => {
   assert.deepEqual(packedFiles.sort(), ['.env', 'index.cjs', 'package-lock.json', 'package.json']);
 });
@@ -73,18 +75,18 @@ test('the bundle holds nothing of dev/, test/ or the app', () => {
   );
 });
 
-test('the production entry exports every function', async () => {
+test('the production entry exports every function', () => {
   const expectedNames = Object.keys(createFunctions(assert.fail, {}));
-  assert.deepEqual(Object.keys((await readManifest()).endpoints).sort(), expectedNames.sort());
+  assert.deepEqual(Object.keys(manifest.endpoints).sort(), expectedNames.sort());
 });
 
-test('the platform retries the alarm trigger, as a failed webhook requires', async () => {
-  const { eventTrigger } = (await readManifest()).endpoints.alarmCreated;
+test('the platform retries the alarm trigger, as a failed webhook requires', () => {
+  const { eventTrigger } = manifest.endpoints.alarmCreated;
   assert.equal(eventTrigger.retry, true);
 });
 
-test('every declared parameter is packed with a value', async () => {
-  const declared = (await readManifest()).params.filter(({ type }) => type !== 'secret');
+test('every declared parameter is packed with a value', () => {
+  const declared = manifest.params.filter(({ type }) => type !== 'secret');
   assert.deepEqual(declared.map(({ name }) => name).sort(), Object.keys(params).sort());
 });
 

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 
-import { DEV_FIREBASE_CONFIG, EMULATOR_ENV } from '../../dev/config';
+import { DEV_FIREBASE_CONFIG, EMULATOR_ENV, IDENTITY_TOOLKIT_URL } from '../../dev/config';
 import { createRestPasswordVerifier } from '../../functions/adapters/restPasswordVerifier';
 
 const PASSWORD = 'test-password-1';
@@ -13,8 +13,7 @@ const PASSWORD = 'test-password-1';
 Object.assign(process.env, EMULATOR_ENV);
 
 const auth = getAuth(initializeApp({ projectId: DEV_FIREBASE_CONFIG.projectId }));
-const baseUrl = `http://${EMULATOR_ENV.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com`;
-const verifier = createRestPasswordVerifier(DEV_FIREBASE_CONFIG.apiKey, baseUrl);
+const verifier = createRestPasswordVerifier(DEV_FIREBASE_CONFIG.apiKey, IDENTITY_TOOLKIT_URL);
 
 function createUser(fields = {}) {
   return auth.createUser({ email: `${randomUUID()}@phone.invalid`, password: PASSWORD, ...fields });
@@ -41,6 +40,6 @@ test('a disabled account is refused', async () => {
 
 test('a missing API key is an error, not a wrong password', async () => {
   const { email } = await createUser();
-  const misconfiguredVerifier = createRestPasswordVerifier('', baseUrl);
+  const misconfiguredVerifier = createRestPasswordVerifier('', IDENTITY_TOOLKIT_URL);
   await assert.rejects(misconfiguredVerifier.verifyPassword(email, PASSWORD), /status 40\d/);
 });

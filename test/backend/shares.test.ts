@@ -7,6 +7,7 @@ import { ALL_RIGHTS, pickRights } from '@/shared/rights';
 
 import { expireShares } from '../../functions/src/shares/expireShares';
 import { GUEST_LOOKUP_LIMIT } from '../../functions/src/shares/shareDevices';
+import { setRemainingAttempts } from './support/setRemainingAttempts';
 import { createSharedDevice, shareDevice, VIEW_ONLY } from './support/sharedDevice';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -154,24 +155,22 @@ test('an expired share cannot be updated before it is removed', async () => {
 });
 
 test('look-ups of unknown accounts are rate-limited', async () => {
-  const { owner, guest, device } = await createFixture();
-  for (let attempt = 0; attempt < GUEST_LOOKUP_LIMIT.maxAttempts; attempt++) {
-    await assert.rejects(shareDevice(owner, device, UNKNOWN_ACCOUNT));
-  }
+  const { backend, owner, guest, device } = await createFixture();
+  await setRemainingAttempts(backend, GUEST_LOOKUP_LIMIT, owner.id, 1);
+  await assert.rejects(shareDevice(owner, device, UNKNOWN_ACCOUNT), { code: 'account-not-found' });
   await assert.rejects(shareDevice(owner, device, guest), { code: 'rate-limited' });
 });
 
 test("look-ups through another user's device are rate-limited", async () => {
-  const { owner, guest, device } = await createFixture();
-  for (let attempt = 0; attempt < GUEST_LOOKUP_LIMIT.maxAttempts; attempt++) {
-    await assert.rejects(shareDevice(guest, device, owner), { code: 'not-owner' });
-  }
+  const { backend, owner, guest, device } = await createFixture();
+  await setRemainingAttempts(backend, GUEST_LOOKUP_LIMIT, guest.id, 1);
+  await assert.rejects(shareDevice(guest, device, owner), { code: 'not-owner' });
   await assert.rejects(shareDevice(guest, device, owner), { code: 'rate-limited' });
 });
 
 test('successful shares do not count towards the rate limit', async () => {
-  const { owner, guest, device } = await createFixture();
-  for (let attempt = 0; attempt <= GUEST_LOOKUP_LIMIT.maxAttempts; attempt++) {
-    await assert.doesNotReject(shareDevice(owner, device, guest));
-  }
+  const { backend, owner, guest, device } = await createFixture();
+  await setRemainingAttempts(backend, GUEST_LOOKUP_LIMIT, owner.id, 1);
+  await shareDevice(owner, device, guest);
+  await assert.doesNotReject(shareDevice(owner, device, guest));
 });

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 
 import { range } from 'es-toolkit';
 
+import { LOOPBACK_HOST } from '../../dev/config';
 import {
   PASSWORD_TRIES_PER_ACCOUNT,
   PASSWORD_TRIES_PER_IP,
@@ -16,6 +16,7 @@ import {
   listOutcomes,
   PHONE,
 } from './support/accountBackend';
+import { setRemainingAttempts } from './support/setRemainingAttempts';
 
 const NEW_PASSWORD = 'new-password-2';
 const WRONG_CREDENTIALS = { code: 'wrong-credentials' };
@@ -99,9 +100,8 @@ test('successful sign-ins do not count towards the limit', async () => {
 
 test('the wrong passwords of one IP address are limited across accounts', async () => {
   const backend = createAccountBackend();
-  for (const index of range(PASSWORD_TRIES_PER_IP.maxAttempts)) {
-    await assert.rejects(backend.signIn(`engineer-${index}@example.com`), WRONG_CREDENTIALS);
-  }
+  await setRemainingAttempts(backend, PASSWORD_TRIES_PER_IP, LOOPBACK_HOST, 1);
+  await assert.rejects(backend.signIn('guest@example.com'), WRONG_CREDENTIALS);
   await assert.rejects(backend.signIn(EMAIL), { code: 'rate-limited' });
 });
 
@@ -114,7 +114,7 @@ for (const identifier of [EMAIL, PHONE]) {
   });
 }
 
-test('a password reset ends earlier sessions', async () => {
+test('a password reset ends earlier sessions', async (t) => {
   const { backend, member } = await createBackendWithMember();
   const { auth } = backend.context;
   const signInTime = Date.parse((await auth.getUser(member.id)).tokensValidAfterTime);
@@ -122,7 +122,7 @@ test('a password reset ends earlier sessions', async () => {
   await assert.doesNotReject(authenticateMember(backend.context, token));
 
   // Revocation times have a resolution of 1 s.
-  await setTimeout(signInTime + 1001 - Date.now());
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 1000 });
   await resetPassword(backend, EMAIL);
   await assert.rejects(authenticateMember(backend.context, token), { code: 'unauthenticated' });
 });

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { range } from 'es-toolkit';
 
+import { LOOPBACK_HOST } from '../../dev/config';
 import {
   CODES_PER_IDENTIFIER,
   CODES_PER_REQUESTER,
@@ -16,7 +17,7 @@ import {
   PASSWORD,
   PHONE,
 } from './support/accountBackend';
-import { setAttemptCount } from './support/setAttemptCount';
+import { setRemainingAttempts } from './support/setRemainingAttempts';
 
 const SIGN_IN_REQUEST = { identifier: PHONE, purpose: 'signIn', language: 'en' };
 
@@ -171,15 +172,14 @@ test('the codes for one identifier are limited across purposes and IP addresses'
 
 test('the codes that one IP address requests are limited across identifiers', async () => {
   const backend = createAccountBackend();
-  for (const index of range(CODES_PER_REQUESTER.maxAttempts)) {
-    await backend.requestCode(`engineer-${index}@example.com`, 'register');
-  }
+  await setRemainingAttempts(backend, CODES_PER_REQUESTER, LOOPBACK_HOST, 1);
+  await backend.requestCode('guest@example.com', 'register');
   await assert.rejects(backend.requestCode(EMAIL, 'register'), { code: 'rate-limited' });
 });
 
 test('SMS codes are limited across numbers and IP addresses', async () => {
   const backend = createAccountBackend();
-  await setAttemptCount(backend, SMS_PER_SERVER, 'server', SMS_PER_SERVER.maxAttempts - 1);
+  await setRemainingAttempts(backend, SMS_PER_SERVER, 'server', 1);
   await backend.createCaller(undefined, '192.0.2.1')('requestCode', SIGN_IN_REQUEST);
   await assert.rejects(backend.requestCode('+491717654321', 'register'), { code: 'rate-limited' });
   assert.equal(backend.outbox.sms.length, 1);
@@ -187,6 +187,6 @@ test('SMS codes are limited across numbers and IP addresses', async () => {
 
 test('e-mail codes are sent while the SMS limit is reached', async () => {
   const backend = createAccountBackend();
-  await setAttemptCount(backend, SMS_PER_SERVER, 'server', SMS_PER_SERVER.maxAttempts);
+  await setRemainingAttempts(backend, SMS_PER_SERVER, 'server', 0);
   await assert.doesNotReject(backend.requestCode(EMAIL, 'register'));
 });
