@@ -25,6 +25,12 @@ test("a custom alarm carries its text and the panel's name and serial", async ()
   });
 });
 
+test('an alarm whose text ends in a lone surrogate is stored', async () => {
+  const { sendAlarm, readAlarms } = await createConnectedPanel();
+  await sendAlarm('Fire 🔥'.slice(0, -1));
+  assert.equal((await readAlarms())[0].text, 'Fire \ufffd');
+});
+
 test('the same id twice from a unit is one alarm, in either letter case', async () => {
   const { sendAlarm, readAlarms } = await createConnectedPanel();
   const id = randomUUID();

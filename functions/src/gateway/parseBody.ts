@@ -10,6 +10,11 @@ function formatIssues({ issues }: z.ZodError): string {
   return issues.map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`).join('; ');
 }
 
+/** Firestore refuses a lone surrogate, which firmware produces by truncating UTF-16 text. */
+function replaceLoneSurrogates(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.toWellFormed() : value;
+}
+
 /** Cloud Functions has already consumed the request stream, and provides it as `rawBody`. */
 export function parseBody<Output>(
   { rawBody }: Request & { rawBody?: Buffer },
@@ -23,7 +28,9 @@ export function parseBody<Output>(
     throw new GatewayError('body-too-large', message);
   }
 
-  const [syntaxError, json] = attempt((): unknown => JSON.parse(rawBody.toString()));
+  const [syntaxError, json] = attempt((): unknown =>
+    JSON.parse(rawBody.toString(), replaceLoneSurrogates),
+  );
   if (syntaxError) throw new GatewayError('invalid-body', 'The body is not valid JSON.');
 
   const result = schema.safeParse(json);
