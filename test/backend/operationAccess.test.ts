@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
-import { isEqual, without } from 'es-toolkit';
+import { partition, without } from 'es-toolkit';
 
 import { operations } from '@/shared/api/operations';
 
@@ -72,26 +72,37 @@ async function readAllData(backend) {
 }
 
 /** Every person meets the same data: a call that writes is followed by a new scenario. */
-async function collectOutcomes(operation, { getInput, setupCalls = {} }) {
-  const outcomes = {};
-  let scenario, initialData;
+async function assertOutcomes(operation, { expected, getInput, setupCalls = {} }) {
+  const [writers, others] = partition(PEOPLE, (person) => expected[person] === WRITES);
+  let scenario = await createScenario(setupCalls);
+  let initialData = await readAllData(scenario.backend);
 
-  for (const person of PEOPLE.toReversed()) {
-    if (!scenario) {
+  function callAs(person) {
+    const caller = scenario.people[person];
+    return caller.call(operation, { ...scenario.input, ...getInput?.(scenario, caller) });
+  }
+
+  for (const person of others) {
+    const outcome = await callAs(person).then(
+      () => WRITES_NOTHING,
+      (error) => error.code,
+    );
+    assert.deepEqual({ [person]: outcome }, { [person]: expected[person] });
+  }
+  assert.deepEqual(await readAllData(scenario.backend), initialData);
+
+  for (const [index, person] of writers.entries()) {
+    if (index > 0) {
       scenario = await createScenario(setupCalls);
       initialData = await readAllData(scenario.backend);
     }
-    const caller = scenario.people[person];
-    const input = { ...scenario.input, ...getInput?.(scenario, caller) };
-    const [{ reason: error }] = await Promise.allSettled([caller.call(operation, input)]);
-    const hasWritten = !isEqual(await readAllData(scenario.backend), initialData);
-
-    assert.ok(!(error && hasWritten), `The call by ${person} wrote data and then failed: ${error}`);
-    if (error) outcomes[person] = error.code;
-    else outcomes[person] = hasWritten ? WRITES : WRITES_NOTHING;
-    if (hasWritten) scenario = undefined;
+    await callAs(person);
+    assert.notDeepEqual(
+      await readAllData(scenario.backend),
+      initialData,
+      `${person} wrote nothing`,
+    );
   }
-  return outcomes;
 }
 
 test('the table has a row for each operation', () => {
@@ -100,8 +111,6 @@ test('the table has a row for each operation', () => {
 
 describe('each person gets the outcome in the table', { concurrency: 4 }, () => {
   for (const [operation, row] of Object.entries(OPERATION_TABLE)) {
-    test(operation, async () => {
-      assert.deepEqual(await collectOutcomes(operation, row), row.expected);
-    });
+    test(operation, () => assertOutcomes(operation, row));
   }
 });
