@@ -1,27 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { writeFleet } from '../support/writeFleet';
+import { openBulkAction, prepareBulkRemoval, prepareBulkTransfer } from './support/bulkScreens';
 import { expect, test } from './support/fixtures';
-
-async function openBulkAction(page, name) {
-  await page.getByRole('button', { name: 'Bulk actions' }).tap();
-  await page.getByRole('dialog').getByRole('button', { name }).tap();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
 
 /** Presses the form's button, and then the button of the same name in its confirmation. */
 async function submitAndConfirm(page, name) {
   await page.getByRole('button', { name, exact: true }).tap();
   await page.getByRole('dialog').getByRole('button', { name }).tap();
-}
-
-/** The same for a confirmation that requires a tick. */
-async function submitAndAcknowledge(page, name) {
-  const confirmButton = page.getByRole('dialog').getByRole('button', { name });
-  await page.getByRole('button', { name }).tap();
-  await expect(confirmButton).toBeDisabled();
-  await page.getByRole('checkbox', { name: 'cannot be undone' }).tap();
-  await confirmButton.tap();
 }
 
 function getResultRow(page, deviceName) {
@@ -64,8 +50,7 @@ test('acceptance 9: bulk delete of a select-all group skips the shared panel as 
   await page.getByRole('button', { name: 'Create group' }).tap();
   await page.getByRole('button', { name: /Everything 3 panels/ }).tap();
 
-  await openBulkAction(page, 'Delete panels');
-  await submitAndAcknowledge(page, 'Delete panels');
+  await (await prepareBulkRemoval(page, 'Delete panels')).tap();
 
   await expect(getResultRow(page, 'Press')).toContainText('not owner');
   await expect(getResultRow(page, 'Line 1')).toContainText('deleted');
@@ -122,12 +107,7 @@ test('a bulk transfer asks twice, and skips a panel that is not shared with the 
   const { owner, guest, devices } = await createPartlySharedFleet(backend);
   const page = await openGroup({ backend, openApp }, owner, devices);
 
-  await openBulkAction(page, 'Transfer');
-  await page.getByRole('radio', { name: 'Operator' }).tap();
-  await page.getByRole('button', { name: 'Transfer ownership' }).tap();
-  await page.getByRole('button', { name: 'Continue' }).tap();
-  await page.getByRole('checkbox', { name: 'I give up ownership' }).tap();
-  await page.getByRole('button', { name: 'Transfer', exact: true }).tap();
+  await (await prepareBulkTransfer(page, 'Operator')).tap();
 
   await expect(getResultRow(page, 'Line 1')).toContainText('transferred');
   await expect(getResultRow(page, 'Line 2')).toContainText('not a guest');
@@ -138,8 +118,7 @@ test('a bulk release removes the guests', async ({ backend, openApp }) => {
   const { owner, devices } = await createPartlySharedFleet(backend);
   const page = await openGroup({ backend, openApp }, owner, devices);
 
-  await openBulkAction(page, 'Release all');
-  await submitAndAcknowledge(page, 'Release all');
+  await (await prepareBulkRemoval(page, 'Release all')).tap();
 
   await expect(page.getByText('2 done')).toBeVisible();
   expect(await readDeviceField(backend, devices, 'guestIds')).toEqual([[], []]);
@@ -198,8 +177,7 @@ test('fault: the retry of a bulk delete whose response was lost reports the pane
   const page = await openGroup({ backend, openApp }, owner, devices);
   await page.dropNextResponse('runBulkAction');
 
-  await openBulkAction(page, 'Delete panels');
-  await submitAndAcknowledge(page, 'Delete panels');
+  await (await prepareBulkRemoval(page, 'Delete panels')).tap();
   await expect(getResultRow(page, 'Line 1')).toContainText('not confirmed');
   await page.getByRole('button', { name: 'Try again' }).tap();
 
