@@ -1,4 +1,4 @@
-import { type Colour, packColour } from './colour';
+import type { Colour } from './colour';
 import { assertWithinLimit, MAX_DIMENSION } from './limits';
 import { RfbError } from './rfbError';
 
@@ -38,7 +38,7 @@ export class Framebuffer {
 
     this.width = width;
     this.height = height;
-    this.pixels = new Int32Array(width * height).fill(packColour(0, 0, 0));
+    this.pixels = new Int32Array(width * height);
   }
 
   assertContains({ x, y, width, height }: Rectangle): void {

@@ -29,6 +29,11 @@ test('carries the background and foreground over to the next tile', async () => 
   assert.deepEqual(colours, [...Array(17).fill(RED), BLUE]);
 });
 
+test('fills blank tiles with the background, up to a narrow last tile and into the next row', async () => {
+  const colours = await decodeTiles(34, 17, '02 ff000000', '00', '00', '00', '00', '02 00ff0000');
+  assert.deepEqual(colours, [...Array(34 * 17 - 2).fill(RED), GREEN, GREEN]);
+});
+
 test('rejects a subrectangle outside its tile', async () => {
   assert.equal(await decodeTiles(2, 2, '08 01 10 10'), 'protocol-violation');
 });

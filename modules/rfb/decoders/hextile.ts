@@ -3,6 +3,7 @@ import { RfbError } from '../rfbError';
 import type { Decoder, DecoderContext } from './decoder';
 
 const TILE_SIZE = 16;
+const BLANK = 0;
 const RAW = 1;
 const BACKGROUND_SPECIFIED = 2;
 const FOREGROUND_SPECIFIED = 4;
@@ -30,6 +31,17 @@ export function createHextileDecoder({ input, framebuffer, converter }: DecoderC
     const subrectangleCount = offset + length < end ? bytes[offset + length]! : 0;
     const subrectangleBytes = flags & SUBRECTANGLES_COLOURED ? bytesPerPixel + 2 : 2;
     return length + 1 + subrectangleCount * subrectangleBytes;
+  }
+
+  /** Fills consecutive blank tiles of one row together, and returns their total width. */
+  function drawBlankTiles(x: number, y: number, maxWidth: number, height: number): number {
+    let width = 0;
+    while (width < maxWidth && input.length > 0 && input.bytes[input.offset] === BLANK) {
+      input.skip(1);
+      width = Math.min(width + TILE_SIZE, maxWidth);
+    }
+    framebuffer.fill(x, y, width, height, background);
+    return width;
   }
 
   function drawTile(x: number, y: number, width: number, height: number): void {
@@ -95,10 +107,15 @@ export function createHextileDecoder({ input, framebuffer, converter }: DecoderC
     const bottom = rectangle.y + rectangle.height;
     for (let y = rectangle.y; y < bottom; y += TILE_SIZE) {
       const height = Math.min(TILE_SIZE, bottom - y);
-      for (let x = rectangle.x; x < right; x += TILE_SIZE) {
+      for (let x = rectangle.x; x < right;) {
         const width = Math.min(TILE_SIZE, right - x);
         while (input.length < measureTile(width * height)) yield input.length + 1;
-        drawTile(x, y, width, height);
+        if (input.bytes[input.offset] === BLANK) {
+          x += drawBlankTiles(x, y, right - x, height);
+        } else {
+          drawTile(x, y, width, height);
+          x += width;
+        }
       }
     }
   };
