@@ -10,8 +10,8 @@ import { startProcess } from './startProcess';
 /** The emulators write their debug logs to the working directory. */
 const LOG_DIRECTORY = '.cache/emulators';
 
-/** The CLI's status lines, the SDK's line per call, and the warning about the seed's old alarms. */
-const ROUTINE_PATTERN = /^(?![>⚠⬢])|request verification passed|Alarm \S+ is older than/;
+/** The CLI's status lines, and the SDK's line per call. */
+const ROUTINE_PATTERN = /^(?![>⚠⬢])|request verification passed/;
 
 /** The Functions emulator reloads the bundle whenever it changes. */
 async function watchFunctions(): Promise<void> {

@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
 
 import { AppError } from '@/shared/errors';
@@ -56,6 +57,7 @@ async function mutateChunk(
     return await mutateInOneTransaction(context, deviceIds, mutation, checkPrecondition);
   } catch (error) {
     if (deviceIds.length === 1) return deviceIds.map((deviceId) => ({ deviceId, error }));
+    logger.warn(`The transaction of ${deviceIds.length} devices failed; retrying each`, error);
     const retryAlone = (deviceId: string) =>
       mutateChunk(context, [deviceId], mutation, checkPrecondition);
     return (await pMap(deviceIds, retryAlone, { concurrency: MAX_CONCURRENT_RETRIES })).flat();
