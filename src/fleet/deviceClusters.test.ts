@@ -3,10 +3,12 @@ import { test } from 'node:test';
 
 import { range } from 'es-toolkit';
 
-import { buildClusterIndex, isLocated } from './deviceClusters';
+import { createClusterer, isLocated } from './deviceClusters';
 import { MAX_ZOOM } from './mapProjection';
 
 const WORLD = [-180, -85, 180, 85];
+
+const buildClusterIndex = (devices) => createClusterer()(devices);
 
 function createSite(deviceCount) {
   return range(deviceCount).map((index) => ({ id: `${index}`, lat: 50, lng: 8, online: true }));
@@ -43,4 +45,21 @@ test('a cluster counts its offline panels', () => {
   const devices = createSite(5).map((device, index) => ({ ...device, online: index >= 2 }));
   const [cluster] = buildClusterIndex(devices).getClusters(WORLD, 3);
   assert.deepEqual([cluster.deviceCount, cluster.offlineCount], [5, 2]);
+});
+
+test('a status change reaches the cluster of an unchanged position', () => {
+  const clusterDevices = createClusterer();
+  const [first, second] = createSite(2);
+  clusterDevices([first, second]);
+
+  const [cluster] = clusterDevices([first, { ...second, online: false }]).getClusters(WORLD, 3);
+  assert.equal(cluster.offlineCount, 1);
+});
+
+test('a moved panel leaves its cluster', () => {
+  const clusterDevices = createClusterer();
+  const [first, second] = createSite(2);
+  clusterDevices([first, second]);
+
+  assert.equal(clusterDevices([first, { ...second, lng: 100 }]).getClusters(WORLD, 3).length, 2);
 });

@@ -26,6 +26,8 @@ export interface ClusterIndex {
   getClusters(bounds: Bounds, zoom: number): DeviceCluster[];
 }
 
+type ClusterTree = Supercluster<{ deviceIndex: number }, { deviceIndexes: number[] }>;
+
 export function isLocated(device: FleetDevice): device is LocatedDevice {
   return device.lat !== null && device.lng !== null;
 }
@@ -42,41 +44,44 @@ function buildSingleCluster(device: LocatedDevice): DeviceCluster {
   };
 }
 
-export function buildClusterIndex(devices: LocatedDevice[]): ClusterIndex {
-  const index = new Supercluster<{ device: LocatedDevice }, { offlineCount: number }>({
+/** Clusters the positions alone. The tree refers to each device by its index in `positions`. */
+function buildClusterTree(positions: Coordinates[]): ClusterTree {
+  const tree: ClusterTree = new Supercluster({
     maxZoom: MAX_CLUSTER_ZOOM,
     radius: CLUSTER_RADIUS_DP,
     extent: TILE_SIZE_DP,
-    map: ({ device }) => ({ offlineCount: device.online ? 0 : 1 }),
-    reduce: (total, { offlineCount }) => {
-      total.offlineCount += offlineCount;
+    map: ({ deviceIndex }) => ({ deviceIndexes: [deviceIndex] }),
+    reduce: (total, { deviceIndexes }) => {
+      total.deviceIndexes = total.deviceIndexes.concat(deviceIndexes);
     },
-  }).load(
-    devices.map((device) => ({
+  });
+  return tree.load(
+    positions.map(({ lat, lng }, deviceIndex) => ({
       type: 'Feature',
-      properties: { device },
-      geometry: { type: 'Point', coordinates: [device.lng, device.lat] },
+      properties: { deviceIndex },
+      geometry: { type: 'Point', coordinates: [lng, lat] },
     })),
   );
+}
 
+function createClusterIndex(tree: ClusterTree, devices: LocatedDevice[]): ClusterIndex {
   function getClusters(bounds: Bounds, zoom: number): DeviceCluster[] {
-    const features = index.getClusters(bounds, Math.min(Math.floor(zoom), MAX_CLUSTER_ZOOM));
+    const features = tree.getClusters(bounds, Math.min(Math.floor(zoom), MAX_CLUSTER_ZOOM));
     return features.map(({ properties, geometry }) => {
-      if ('device' in properties) return buildSingleCluster(properties.device);
+      if ('deviceIndex' in properties) return buildSingleCluster(devices[properties.deviceIndex]!);
 
-      const { cluster_id: clusterId, point_count: deviceCount, offlineCount } = properties;
+      const { cluster_id: clusterId, deviceIndexes } = properties;
       const [lng = 0, lat = 0] = geometry.coordinates;
       return {
         // supercluster's own ids change whenever a device is added or removed.
         id: `${lat},${lng}`,
         lat,
         lng,
-        deviceCount,
-        offlineCount,
-        listDevices: () =>
-          index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.device),
+        deviceCount: deviceIndexes.length,
+        offlineCount: deviceIndexes.filter((index) => !devices[index]!.online).length,
+        listDevices: () => deviceIndexes.map((index) => devices[index]!),
         getSplitZoom() {
-          const splitZoom = index.getClusterExpansionZoom(clusterId);
+          const splitZoom = tree.getClusterExpansionZoom(clusterId);
           return splitZoom > MAX_CLUSTER_ZOOM ? null : splitZoom;
         },
       };
@@ -84,4 +89,23 @@ export function buildClusterIndex(devices: LocatedDevice[]): ClusterIndex {
   }
 
   return { getClusters };
+}
+
+function haveSamePositions(left: Coordinates[], right: Coordinates[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every(({ lat, lng }, index) => lat === right[index]!.lat && lng === right[index]!.lng)
+  );
+}
+
+/** Returns a function that clusters devices. It reuses its last tree unless a position changed. */
+export function createClusterer(): (devices: LocatedDevice[]) => ClusterIndex {
+  let positions: Coordinates[] = [];
+  let tree = buildClusterTree(positions);
+
+  return (devices) => {
+    if (!haveSamePositions(devices, positions)) tree = buildClusterTree(devices);
+    positions = devices;
+    return createClusterIndex(tree, devices);
+  };
 }

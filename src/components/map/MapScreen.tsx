@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildClusterIndex, isLocated } from '@/fleet/deviceClusters';
+import { createClusterer, isLocated } from '@/fleet/deviceClusters';
 import { useDeviceQuery, useDeviceStore } from '@/stores/deviceStore';
 
 import { EmptyView } from '../EmptyView';
@@ -20,6 +21,7 @@ export function MapScreen() {
 function MapContent() {
   const { t } = useTranslation();
   const devices = useDeviceQuery({});
+  const [clusterDevices] = useState(createClusterer);
   if (devices.length === 0) {
     return (
       <EmptyView icon="map-outline" title={t('map.empty.title')} message={t('map.empty.message')} />
@@ -31,7 +33,7 @@ function MapContent() {
     <FleetMap
       locatedDevices={locatedDevices}
       unlocatedDevices={devices.filter((device) => !isLocated(device))}
-      clusterIndex={buildClusterIndex(locatedDevices)}
+      clusterIndex={clusterDevices(locatedDevices)}
     />
   );
 }
