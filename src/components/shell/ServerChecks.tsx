@@ -1,9 +1,7 @@
-import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useIsForeground } from '@/lib/useIsForeground';
 import { verifySession } from '@/services/auth/session';
-import { forgetUnconfirmedRequest } from '@/services/firebase/callApi';
 import { startReachabilityChecks } from '@/stores/reachabilityStore';
 
 const SESSION_CHECK_INTERVAL_MS = 60_000;
@@ -11,10 +9,6 @@ const SESSION_CHECK_INTERVAL_MS = 60_000;
 /** In the foreground, checks that the server is reachable and still accepts the session. */
 export function ServerChecks() {
   const isForeground = useIsForeground();
-  const pathname = usePathname();
-
-  // Another screen may undo what an unconfirmed request did, so its stored result no longer holds.
-  useEffect(() => forgetUnconfirmedRequest(), [pathname]);
 
   useEffect(() => {
     if (isForeground) return startReachabilityChecks();
