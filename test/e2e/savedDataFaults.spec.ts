@@ -11,6 +11,7 @@ import {
 } from './support/fleetScreens';
 
 const TAB_NAMES = ['Local', 'Projects', 'Messages', 'Account', 'Devices'];
+const LIST_NAMES = ['devices', 'guests', 'groups', 'alarms', 'projects', 'profile'];
 const CORRUPT_VALUES = {
   'cut-off text': '{"version":1,"value":{"ownedDevices":[{"id":"',
   'the wrong shape': '{"version":1,"value":[null,{"id":7}]}',
@@ -26,6 +27,16 @@ function listFixedKeys() {
 async function listCacheKeys(page) {
   const keys = await page.evaluate(() => Object.keys(localStorage));
   return keys.filter((key) => key.startsWith('cache/'));
+}
+
+function readSavedLists(page) {
+  return page.evaluate(
+    (names) =>
+      names.map(
+        (name) => Object.entries(localStorage).find(([key]) => key.endsWith(`/${name}`))?.[1],
+      ),
+    LIST_NAMES,
+  );
 }
 
 async function visitEveryTab(page) {
@@ -52,6 +63,8 @@ for (const [description, value] of Object.entries(CORRUPT_VALUES)) {
     const page = await openApp((await createSharedDevice(backend)).owner);
     await waitForSavedList(page, 'devices', 'Line 1');
     await visitEveryTab(page);
+    await expect.poll(() => readSavedLists(page)).not.toContain(undefined);
+    const intactLists = await readSavedLists(page);
     const keys = [...listFixedKeys(), ...(await listCacheKeys(page))];
     page.serverLink.cut();
 
@@ -65,7 +78,7 @@ for (const [description, value] of Object.entries(CORRUPT_VALUES)) {
 
     page.serverLink.restore();
     await expect(getDeviceRow(page, 'Line 1')).toBeVisible();
-    await waitForSavedList(page, 'devices', 'Line 1');
+    await expect.poll(() => readSavedLists(page)).toEqual(intactLists);
   });
 }
 
