@@ -121,6 +121,10 @@ export function countResults({ items }: BulkRun) {
   return { doneCount: done, skippedCount, remainingCount: items.length - done - skippedCount };
 }
 
+export function listDoneDeviceIds({ items }: BulkRun): string[] {
+  return items.filter(({ status }) => status === 'done').map(({ device }) => device.id);
+}
+
 export function sortByStatus(items: BulkItem[]): BulkItem[] {
   return sortBy(items, [({ status }) => BULK_STATUSES.indexOf(status)]);
 }

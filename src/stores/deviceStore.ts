@@ -23,15 +23,29 @@ interface DeviceState {
 
 export const [useDeviceStore, subscribeToDevices] = createUserStore<DeviceState>(
   { isLoaded: false, devices: [], devicesById: new Map(), index: EMPTY_INDEX },
-  (userId, setState) => {
-    let index = EMPTY_INDEX;
-    return watchDevices(userId, (documents) => {
-      const devices = buildFleet(documents);
-      index = updateDeviceIndex(index, devices);
-      setState({ isLoaded: true, devices, devicesById: createDeviceLookup(index), index });
-    });
-  },
+  (userId) => watchDevices(userId, (documents) => setDevices(buildFleet(documents))),
 );
+
+/** The id of a deleted device is never used again. */
+const deletedIds = new Set<string>();
+
+function setDevices(fleet: FleetDevice[]): void {
+  const devices = fleet.filter(({ id }) => !deletedIds.has(id));
+  const index = updateDeviceIndex(useDeviceStore.getState().index, devices);
+  useDeviceStore.setState({
+    isLoaded: true,
+    devices,
+    devicesById: createDeviceLookup(index),
+    index,
+  });
+}
+
+/** Shows deletions that the server has confirmed, without waiting for the listener. */
+export function removeDeletedDevices(deviceIds: string[]): void {
+  for (const deviceId of deviceIds) deletedIds.add(deviceId);
+  const { isLoaded, devices } = useDeviceStore.getState();
+  if (isLoaded) setDevices(devices);
+}
 
 export function useDevice(deviceId: string): FleetDevice | undefined {
   return useDeviceStore((state) => state.devicesById.get(deviceId));

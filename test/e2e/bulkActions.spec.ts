@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { writeFleet } from '../support/writeFleet';
 import { openBulkAction, prepareBulkRemoval, prepareBulkTransfer } from './support/bulkScreens';
 import { expect, test } from './support/fixtures';
+import { getDeviceRows, waitForSavedList } from './support/fleetScreens';
 
 /** Presses the form's button, and then the button of the same name in its confirmation. */
 async function submitAndConfirm(page, name) {
@@ -136,6 +137,25 @@ test('push is turned off for the selection on the Devices tab', async ({ backend
 
   await expect(page.getByText('1 done')).toBeVisible();
   expect(await readDeviceField(backend, devices, 'pushEnabled')).toEqual([true, false]);
+});
+
+test('deleted panels leave the list without waiting for its listener', async ({
+  backend,
+  openApp,
+}) => {
+  const { owner, devices } = await createPartlySharedFleet(backend);
+  const page = await openGroup({ backend, openApp }, owner, devices);
+  await waitForSavedList(page, 'devices', 'Line 2');
+  await waitForSavedList(page, 'groups', devices[1].id);
+  await page.route('**/Listen/channel?*', (route) => route.abort());
+  await page.reload();
+  await expect(getDeviceRows(page)).toHaveCount(2);
+
+  await (await prepareBulkRemoval(page, 'Delete panels')).tap();
+  await expect(page.getByText('2 done', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Done' }).tap();
+
+  await expect(page.getByText('No devices in this group')).toBeVisible();
 });
 
 for (const fault of ['cut', 'freeze']) {
