@@ -17,5 +17,5 @@ export function ButtonRow({ buttons }: { buttons: Omit<ButtonProps, 'style'>[] }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

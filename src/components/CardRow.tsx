@@ -6,7 +6,8 @@ import { SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/styles';
 import { getCardSurface } from '@/theme/surfaces';
 
-import { Icon, type IconName } from './Icon';
+import { Chevron } from './Chevron';
+import { type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ThemedText } from './ThemedText';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -54,7 +55,7 @@ export function CardRow({
         </ThemedText>
         {caption ? <ThemedText variant="caption">{caption}</ThemedText> : null}
       </View>
-      {trailing === undefined ? <Icon name="chevron-forward" size={18} tone="faint" /> : trailing}
+      {trailing === undefined ? <Chevron /> : trailing}
     </Touchable>
   );
 }

@@ -8,7 +8,7 @@ import { CheckMark } from './CheckMark';
 import { ThemedText } from './ThemedText';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps extends Pick<
+interface Props extends Pick<
   TouchableProps,
   'onPress' | 'onLongPress' | 'disabled' | 'aria-label' | 'aria-expanded'
 > {
@@ -33,7 +33,7 @@ export function ListRow({
   action,
   isChecked,
   ...props
-}: ListRowProps) {
+}: Props) {
   const styles = useStyles();
   const content = (
     <>

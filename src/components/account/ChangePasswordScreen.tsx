@@ -6,10 +6,9 @@ import { changePassword } from '@/services/auth/credentials';
 import { currentPasswordSchema, passwordSchema } from '@/shared/validation/credentials';
 import { showSuccessToast } from '@/stores/toastStore';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
 import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 import { ScrollPage } from '../page/ScrollPage';
 import { ThemedText } from '../ThemedText';
@@ -47,13 +46,7 @@ export function ChangePasswordScreen() {
         hint={t('auth.passwordHint')}
         {...INPUT_PRESETS.newPassword}
       />
-      <ErrorBanner error={form.error} />
-      <Button
-        label={t('account.password.title')}
-        isBusy={form.isSubmitting}
-        requiresServer
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('account.password.title')} requiresServer />
     </ScrollPage>
   );
 }

@@ -5,10 +5,9 @@ import { z } from 'zod';
 import { reauthenticate } from '@/services/auth/credentials';
 import { currentPasswordSchema } from '@/shared/validation/credentials';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
 import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 import { ScrollPage } from '../page/ScrollPage';
 import { ThemedText } from '../ThemedText';
@@ -36,13 +35,7 @@ function ReauthenticationPage({ onVerified }: { onVerified: (password: string) =
         hint={t('account.password.forgottenHint')}
         {...INPUT_PRESETS.currentPassword}
       />
-      <ErrorBanner error={form.error} />
-      <Button
-        label={t('common.continue')}
-        isBusy={form.isSubmitting}
-        requiresServer
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('common.continue')} requiresServer />
     </ScrollPage>
   );
 }

@@ -5,12 +5,11 @@ import { currentPasswordSchema } from '@/shared/validation/credentials';
 import { IDENTIFIER_SCHEMAS, type IdentifierKind } from '@/shared/validation/identifier';
 import { useProfileStore } from '@/stores/profileStore';
 
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { DetailRow } from '../DetailRow';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
 import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 import { ThemedText } from '../ThemedText';
 
@@ -57,13 +56,7 @@ export function NewIdentifierForm({ kind, initialValues, onSubmit }: Props) {
         label={t('auth.labels.currentPassword')}
         {...INPUT_PRESETS.currentPassword}
       />
-      <ErrorBanner error={form.error} />
-      <Button
-        label={t('auth.code.send')}
-        isBusy={form.isSubmitting}
-        requiresServer
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('auth.code.send')} requiresServer />
     </>
   );
 }

@@ -9,13 +9,12 @@ import { useProfileStore } from '@/stores/profileStore';
 import { getUserId } from '@/stores/sessionStore';
 import { showSuccessToast } from '@/stores/toastStore';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
-import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 import { LoadingView } from '../LoadingView';
 import { ScrollPage } from '../page/ScrollPage';
+import { UsernameField } from './UsernameField';
 
 const schema = z.object({ username: usernameSchema, company: companySchema });
 
@@ -34,15 +33,7 @@ function ProfileForm({ profile }: { profile: User }) {
   });
   return (
     <>
-      <FormField
-        form={form}
-        name="username"
-        nextField="company"
-        label={t('auth.labels.username')}
-        hint={t('auth.usernameHint')}
-        maxLength={MAX_LENGTH.username}
-        {...INPUT_PRESETS.personName}
-      />
+      <UsernameField form={form} name="username" nextField="company" />
       <FormField
         form={form}
         name="company"
@@ -52,13 +43,7 @@ function ProfileForm({ profile }: { profile: User }) {
         autoCapitalize="words"
         autoComplete="organization"
       />
-      <ErrorBanner error={form.error} />
-      <Button
-        label={t('common.save')}
-        isBusy={form.isSubmitting}
-        requiresServer
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('common.save')} requiresServer />
     </>
   );
 }

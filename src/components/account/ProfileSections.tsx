@@ -5,6 +5,7 @@ import { useProfileStore } from '@/stores/profileStore';
 
 import { CardRow } from '../CardRow';
 import { LoadingView } from '../LoadingView';
+import { MessagingAccountRow } from '../messaging/MessagingAccountRow';
 import { Section } from '../Section';
 
 export function ProfileSections() {
@@ -39,12 +40,7 @@ export function ProfileSections() {
         />
       </Section>
       <Section title={t('account.sections.alarms')}>
-        <CardRow
-          icon="chatbubbles-outline"
-          title={t('account.messaging.title')}
-          caption={t(`account.messaging.${profile.messagingLinked ? 'linked' : 'notLinked'}`)}
-          onPress={() => router.navigate('/account/messaging')}
-        />
+        <MessagingAccountRow />
       </Section>
     </>
   );

@@ -2,20 +2,17 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 
 import type { FleetDevice } from '@/fleet/fleetDevice';
-import { useTimeFormatter } from '@/lib/useTimeFormatter';
 
 import { Banner } from '../Banner';
+import { DayHeading } from '../DayHeading';
 import { DeviceCaption } from '../devices/DeviceCaption';
 import { EmptyView } from '../EmptyView';
 import { LoadingView } from '../LoadingView';
 import { ListPage } from '../page/ListPage';
 import { Section } from '../Section';
-import { useServerTime } from '../useServerTime';
 import { ActivityRow } from './ActivityRow';
 import { ExportActivityButton } from './ExportActivityButton';
 import { useActivityLog } from './useActivityLog';
-
-const CLOCK_INTERVAL_MS = 60_000;
 
 function LoadFailureBanner({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
@@ -29,8 +26,6 @@ function LoadFailureBanner({ onRetry }: { onRetry: () => void }) {
 
 export function ActivityScreen({ device }: { device: FleetDevice }) {
   const { t } = useTranslation();
-  const { formatDay } = useTimeFormatter();
-  const now = useServerTime(CLOCK_INTERVAL_MS);
   const { entries, hasMore, firstPage, nextPage } = useActivityLog(device.id);
 
   const rows = entries?.map((entry, index) => ({
@@ -66,7 +61,7 @@ export function ActivityScreen({ device }: { device: FleetDevice }) {
         keyExtractor: ({ entry }) => entry.id,
         renderItem: ({ item: { entry, startsDay } }) => (
           <>
-            {startsDay && <Section title={formatDay(entry.occurredAt, now)} />}
+            {startsDay && <DayHeading time={entry.occurredAt} />}
             <ActivityRow entry={entry} />
           </>
         ),

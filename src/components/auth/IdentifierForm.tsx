@@ -3,10 +3,9 @@ import { z } from 'zod';
 
 import { IDENTIFIER_SCHEMAS } from '@/shared/validation/identifier';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
 import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 
 interface Props {
@@ -35,8 +34,7 @@ export function IdentifierForm({ kind, initialText, onChangeText, onSubmit }: Pr
         onChangeText={onChangeText}
         {...INPUT_PRESETS[kind]}
       />
-      <ErrorBanner error={form.error} />
-      <Button label={t('auth.code.send')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={t('auth.code.send')} />
     </>
   );
 }

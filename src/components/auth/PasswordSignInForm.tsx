@@ -6,10 +6,9 @@ import { currentPasswordSchema } from '@/shared/validation/credentials';
 import { identifierSchema } from '@/shared/validation/identifier';
 import { startSession } from '@/stores/sessionStore';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
 import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 
 const schema = z.object({ identifier: identifierSchema, password: currentPasswordSchema });
@@ -43,8 +42,7 @@ export function PasswordSignInForm({ initialIdentifier, onChangeIdentifier }: Si
         label={t('auth.labels.password')}
         {...INPUT_PRESETS.currentPassword}
       />
-      <ErrorBanner error={form.error} />
-      <Button label={t('auth.signIn.title')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={t('auth.signIn.title')} />
     </>
   );
 }

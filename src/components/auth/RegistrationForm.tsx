@@ -4,16 +4,16 @@ import { z } from 'zod';
 
 import { registerAccount } from '@/services/auth/registerAccount';
 import { passwordSchema, verificationCodeSchema } from '@/shared/validation/credentials';
-import { MAX_LENGTH, usernameSchema } from '@/shared/validation/text';
+import { usernameSchema } from '@/shared/validation/text';
 import { useLanguage } from '@/stores/preferenceStore';
 import { showSuccessToast } from '@/stores/toastStore';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
+import { UsernameField } from '../account/UsernameField';
 import { FormField } from '../form/FormField';
 import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
-import { SentCodeCard } from '../verification/SentCodeCard';
+import { CodeField } from '../verification/CodeField';
 import type { SentCode } from '../verification/useCodeRequest';
 
 const schema = z.object({
@@ -38,24 +38,8 @@ export function RegistrationForm({ sentCode }: { sentCode: SentCode }) {
   });
   return (
     <>
-      <SentCodeCard sentCode={sentCode} onResend={form.clearError} />
-      <FormField
-        form={form}
-        name="code"
-        nextField="username"
-        label={t('auth.code.label')}
-        autoFocus
-        {...INPUT_PRESETS.code}
-      />
-      <FormField
-        form={form}
-        name="username"
-        nextField="password"
-        label={t('auth.labels.username')}
-        hint={t('auth.usernameHint')}
-        maxLength={MAX_LENGTH.username}
-        {...INPUT_PRESETS.personName}
-      />
+      <CodeField form={form} name="code" nextField="username" sentCode={sentCode} />
+      <UsernameField form={form} name="username" nextField="password" />
       <FormField
         form={form}
         name="password"
@@ -63,8 +47,7 @@ export function RegistrationForm({ sentCode }: { sentCode: SentCode }) {
         hint={t('auth.passwordHint')}
         {...INPUT_PRESETS.newPassword}
       />
-      <ErrorBanner error={form.error} />
-      <Button label={t('auth.register.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={t('auth.register.submit')} />
     </>
   );
 }

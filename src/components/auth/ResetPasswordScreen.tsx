@@ -7,14 +7,13 @@ import { callApi } from '@/services/firebase/callApi';
 import { passwordSchema, verificationCodeSchema } from '@/shared/validation/credentials';
 import { showSuccessToast } from '@/stores/toastStore';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
 import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 import { ScrollPage } from '../page/ScrollPage';
 import { ThemedText } from '../ThemedText';
-import { SentCodeCard } from '../verification/SentCodeCard';
+import { CodeField } from '../verification/CodeField';
 import type { SentCode } from '../verification/useCodeRequest';
 import { IdentifierForm } from './IdentifierForm';
 import { useVisitorCode } from './useVisitorCode';
@@ -36,15 +35,7 @@ function NewPasswordForm({ sentCode }: { sentCode: SentCode }) {
   });
   return (
     <>
-      <SentCodeCard sentCode={sentCode} onResend={form.clearError} />
-      <FormField
-        form={form}
-        name="code"
-        nextField="password"
-        label={t('auth.code.label')}
-        autoFocus
-        {...INPUT_PRESETS.code}
-      />
+      <CodeField form={form} name="code" nextField="password" sentCode={sentCode} />
       <FormField
         form={form}
         name="password"
@@ -52,8 +43,7 @@ function NewPasswordForm({ sentCode }: { sentCode: SentCode }) {
         hint={t('auth.passwordHint')}
         {...INPUT_PRESETS.newPassword}
       />
-      <ErrorBanner error={form.error} />
-      <Button label={t('auth.reset.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={t('auth.reset.submit')} />
     </>
   );
 }

@@ -9,9 +9,8 @@ import { updateDevice } from '@/services/devices/updateDevice';
 import { deviceNameSchema, MAX_LENGTH, notesSchema } from '@/shared/validation/text';
 import { showSuccessToast } from '@/stores/toastStore';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 import { ScrollPage } from '../page/ScrollPage';
 
@@ -51,13 +50,7 @@ export function EditDeviceScreen({ device }: { device: FleetDevice }) {
         maxLength={MAX_LENGTH.notes}
         multiline
       />
-      <ErrorBanner error={form.error} />
-      <Button
-        label={t('common.save')}
-        requiresServer
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('common.save')} requiresServer />
     </ScrollPage>
   );
 }

@@ -1,22 +1,19 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { FleetDevice } from '@/fleet/fleetDevice';
 import { useAsyncAction } from '@/lib/useAsyncAction';
 import { updateDevice } from '@/services/devices/updateDevice';
-import { useProfileStore } from '@/stores/profileStore';
 
-import { CardRow } from '../CardRow';
 import { ChoiceRow } from '../ChoiceRow';
 import { DeviceCaption } from '../devices/DeviceCaption';
 import { ErrorBanner } from '../ErrorBanner';
+import { MessagingAccountRow } from '../messaging/MessagingAccountRow';
 import { ScrollPage } from '../page/ScrollPage';
 import { Section } from '../Section';
 import { ThemedText } from '../ThemedText';
 
 export function PushSettingsScreen({ device }: { device: FleetDevice }) {
   const { t } = useTranslation();
-  const isLinked = useProfileStore((state) => state.profile?.messagingLinked);
   const update = useAsyncAction((pushEnabled: boolean) => updateDevice(device.id, { pushEnabled }));
   return (
     <ScrollPage title={t('devices.menu.push')}>
@@ -36,12 +33,7 @@ export function PushSettingsScreen({ device }: { device: FleetDevice }) {
         <ThemedText variant="caption">{t('devices.push.feedHint')}</ThemedText>
       </Section>
       <Section title={t('devices.push.delivery')}>
-        <CardRow
-          icon="chatbubbles-outline"
-          title={t('devices.push.messaging')}
-          caption={t(isLinked ? 'devices.push.linked' : 'devices.push.notLinked')}
-          onPress={() => router.navigate('/account/messaging')}
-        />
+        <MessagingAccountRow />
       </Section>
     </ScrollPage>
   );

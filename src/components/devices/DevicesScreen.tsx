@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { resolveDeviceFilter } from '@/fleet/deviceFilter';
 import { triggerHaptic } from '@/lib/triggerHaptic';
+import { openDevice } from '@/navigation/openDevice';
 import { useDeviceQuery, useDeviceStore } from '@/stores/deviceStore';
 import { useGroupStore } from '@/stores/groupStore';
 import { usePreferenceStore } from '@/stores/preferenceStore';
@@ -15,10 +16,6 @@ import { DeviceListSummary } from './DeviceListSummary';
 import { DeviceListToolbar } from './DeviceListToolbar';
 import { DeviceRow } from './DeviceRow';
 import { DeviceSelectionToolbar } from './DeviceSelectionToolbar';
-
-function openDevice(deviceId: string) {
-  router.navigate(`/devices/${deviceId}`);
-}
 
 function HeaderActions() {
   const { t } = useTranslation();

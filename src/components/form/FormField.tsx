@@ -6,7 +6,7 @@ import { VALIDATION_CODES } from '@/shared/validation/codes';
 import { TextField, type TextFieldProps } from './TextField';
 import type { ValidatedForm } from './useValidatedForm';
 
-interface Props<Input extends FieldValues, Output> extends Omit<
+export interface FormFieldProps<Input extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'error' | 'ref'
 > {
@@ -26,7 +26,7 @@ export function FormField<Input extends FieldValues, Output>({
   onChangeText,
   onBlur,
   ...props
-}: Props<Input, Output>) {
+}: FormFieldProps<Input, Output>) {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur: markTouched },

@@ -7,7 +7,6 @@ export const INPUT_PRESETS = {
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   phone: { ...VERBATIM, inputMode: 'tel', autoComplete: 'tel' },
   identifier: { ...VERBATIM, inputMode: 'email', autoComplete: 'username' },
-  personName: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'name' },
   currentPassword: { ...VERBATIM, secureTextEntry: true, autoComplete: 'current-password' },
   newPassword: {
     ...VERBATIM,

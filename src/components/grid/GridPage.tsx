@@ -6,7 +6,7 @@ import type { MonitorLayout } from '@/monitor/gridLayout';
 import type { Size } from '@/monitor/viewport';
 import { SPACE } from '@/theme/metrics';
 
-import { Icon } from '../Icon';
+import { Chevron } from '../Chevron';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { ThemedText } from '../ThemedText';
@@ -39,7 +39,7 @@ export function GridPage({ panels, layout, showsList }: Props) {
               title={name}
               subtitle={<ThemedText variant="mono">{identifier}</ThemedText>}
               leading={<IconTile icon="tablet-landscape-outline" size={36} />}
-              trailing={<Icon name="chevron-forward" size={18} tone="faint" />}
+              trailing={<Chevron />}
               onPress={() => router.navigate(monitorHref)}
             />
           ))}

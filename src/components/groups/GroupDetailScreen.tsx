@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DeviceGroup } from '@/fleet/deviceGroup';
+import { openDevice } from '@/navigation/openDevice';
 import { useDeviceQuery } from '@/stores/deviceStore';
 
 import { BulkActionsSheet } from '../bulk/BulkActionsSheet';
@@ -14,10 +15,6 @@ import { ListPage } from '../page/ListPage';
 import { ThemedText } from '../ThemedText';
 import { GroupMenu } from './GroupMenu';
 import { useGroupSummary } from './useGroupSummary';
-
-function openDevice(deviceId: string) {
-  router.navigate(`/devices/${deviceId}`);
-}
 
 export function GroupDetailScreen({ group }: { group: DeviceGroup }) {
   const { t } = useTranslation();

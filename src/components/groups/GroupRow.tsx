@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import type { DeviceGroup } from '@/fleet/deviceGroup';
 
-import { Icon } from '../Icon';
+import { Chevron } from '../Chevron';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { useGroupSummary } from './useGroupSummary';
@@ -15,7 +15,7 @@ export function GroupRow({ group }: { group: DeviceGroup }) {
       wrapsTitle
       subtitle={summary}
       leading={<IconTile icon="folder-outline" />}
-      trailing={<Icon name="chevron-forward" size={18} tone="faint" />}
+      trailing={<Chevron />}
       onPress={() => router.navigate(`/groups/${group.id}`)}
     />
   );

@@ -8,9 +8,6 @@ export function useGroupSummary(group: DeviceGroup): string {
   const { t } = useTranslation();
   const devicesById = useDeviceStore((state) => state.devicesById);
   const devices = [...group.deviceIds].flatMap((deviceId) => devicesById.get(deviceId) ?? []);
-  const memberText = t('groups.deviceCount', { count: devices.length });
-  if (devices.length === 0) return memberText;
-
   const onlineCount = devices.filter((device) => device.online).length;
-  return `${memberText} · ${t('groups.onlineCount', { onlineCount })}`;
+  return t('devices.list.summary', { count: devices.length, onlineCount });
 }

@@ -11,10 +11,9 @@ import { MAX_LENGTH } from '@/shared/validation/text';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { useLocalPanelStore, type LocalPanelSettings } from '@/stores/localPanelStore';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
 import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 
 interface Props {
@@ -83,8 +82,7 @@ export function LocalPanelForm({ panelId, defaultValues, onSave }: Props) {
         {...INPUT_PRESETS.currentPassword}
         autoComplete="off"
       />
-      <ErrorBanner error={form.error} />
-      <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={t('common.save')} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatLocalAddress, type LocalDevice } from '@/lan/localDevice';
 
-import { Icon } from '../Icon';
+import { Chevron } from '../Chevron';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { ThemedText } from '../ThemedText';
@@ -30,7 +30,7 @@ export function LocalPanelRow({ panel, isChecked, onToggle }: Props) {
         </>
       }
       leading={!isSelecting && <IconTile icon="tablet-landscape-outline" />}
-      trailing={!isSelecting && <Icon name="chevron-forward" size={18} tone="faint" />}
+      trailing={!isSelecting && <Chevron />}
       isChecked={isChecked}
       onPress={isSelecting ? onToggle : () => router.push(`/local-panels/${panel.id}`)}
       onLongPress={onToggle}

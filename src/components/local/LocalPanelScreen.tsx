@@ -1,20 +1,18 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { LocalDevice } from '@/lan/localDevice';
 import { goBack } from '@/navigation/goBack';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { removeLocalPanel } from '@/stores/localPanelStore';
 import { showErrorToast } from '@/stores/toastStore';
-import { SPACE } from '@/theme/metrics';
 
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { DetailRow } from '../DetailRow';
 import { IconButton } from '../IconButton';
+import { LiveViewButtons } from '../monitor/LiveViewButtons';
 import { ScrollPage } from '../page/ScrollPage';
-import { ThemedText } from '../ThemedText';
 import { useLastSeenLabel } from './useLastSeenLabel';
 
 export function LocalPanelScreen({ panel }: { panel: LocalDevice }) {
@@ -46,24 +44,10 @@ export function LocalPanelScreen({ panel }: { panel: LocalDevice }) {
       }
     >
       <Card>
-        <View style={styles.buttons}>
-          <Button
-            icon="eye-outline"
-            label={t('devices.detail.monitor')}
-            style={styles.button}
-            onPress={() => router.navigate(`/local-panels/${panel.id}/monitor`)}
-          />
-          <Button
-            variant="secondary"
-            icon="hand-left-outline"
-            label={t('devices.detail.vnc')}
-            style={styles.button}
-            onPress={() => router.navigate(`/local-panels/${panel.id}/vnc`)}
-          />
-        </View>
-        <ThemedText variant="caption" style={styles.hint}>
-          {t('devices.detail.operateHint')}
-        </ThemedText>
+        <LiveViewButtons
+          hint={t('devices.detail.operateHint')}
+          onOpen={(screen) => router.navigate(`/local-panels/${panel.id}/${screen}`)}
+        />
       </Card>
       <Card>
         <DetailRow label={t('local.name')} value={panel.name} />
@@ -75,9 +59,3 @@ export function LocalPanelScreen({ panel }: { panel: LocalDevice }) {
     </ScrollPage>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  button: { flexGrow: 1, minWidth: '48%' },
-  hint: { textAlign: 'center' },
-});

@@ -10,9 +10,9 @@ import { updateDevice } from '@/services/devices/updateDevice';
 import { callApi } from '@/services/firebase/callApi';
 import { useDeviceStore } from '@/stores/deviceStore';
 import { showSuccessToast } from '@/stores/toastStore';
-import { SPACE } from '@/theme/metrics';
 
-import { Button } from '../Button';
+import type { ButtonProps } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { ErrorBanner } from '../ErrorBanner';
 import { Icon } from '../Icon';
 import { FixedPage } from '../page/FixedPage';
@@ -38,6 +38,20 @@ export function LocationScreen({ device }: { device: FleetDevice }) {
     closeScreen();
   });
 
+  const pinButton: ButtonProps = {
+    label: t('map.location.pin'),
+    requiresServer: true,
+    isBusy: setPinned.isRunning,
+    onPress: () => setPinned.run(true),
+  };
+  const unpinButton: ButtonProps = {
+    variant: 'secondary',
+    label: t('map.location.unpin'),
+    requiresServer: true,
+    disabled: setPinned.isRunning,
+    onPress: () => setPinned.run(false),
+  };
+
   return (
     <FixedPage
       title={t('map.location.title')}
@@ -48,25 +62,7 @@ export function LocationScreen({ device }: { device: FleetDevice }) {
             {lat.toFixed(5)}, {lng.toFixed(5)}
           </ThemedText>
           <ErrorBanner error={setPinned.error} />
-          <View style={styles.buttons}>
-            <Button
-              label={t('map.location.pin')}
-              requiresServer
-              isBusy={setPinned.isRunning}
-              style={styles.button}
-              onPress={() => setPinned.run(true)}
-            />
-            {device.pinned && (
-              <Button
-                variant="secondary"
-                label={t('map.location.unpin')}
-                requiresServer
-                disabled={setPinned.isRunning}
-                style={styles.button}
-                onPress={() => setPinned.run(false)}
-              />
-            )}
-          </View>
+          <ButtonRow buttons={device.pinned ? [pinButton, unpinButton] : [pinButton]} />
         </>
       }
     >
@@ -88,6 +84,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   coordinates: { textAlign: 'center' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  button: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { FleetDevice } from '@/fleet/fleetDevice';
+import { openDevice } from '@/navigation/openDevice';
 import { BORDER_WIDTH, SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/styles';
 import { getFloatingSurface } from '@/theme/surfaces';
@@ -16,7 +16,7 @@ export function MapCallout({ device }: { device: FleetDevice }) {
   return (
     <View testID="map-callout" style={styles.callout}>
       <View style={styles.row}>
-        <DeviceRow device={device} onPress={(deviceId) => router.push(`/devices/${deviceId}`)} />
+        <DeviceRow device={device} onPress={openDevice} />
       </View>
     </View>
   );

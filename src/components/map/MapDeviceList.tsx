@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { FleetDevice } from '@/fleet/fleetDevice';
+import { openDevice } from '@/navigation/openDevice';
 import { GUTTER, SPACE } from '@/theme/metrics';
 
 import { Button, type ButtonProps } from '../Button';
@@ -15,10 +15,6 @@ interface Props {
   title: string;
   devices: FleetDevice[];
   action: Pick<ButtonProps, 'label' | 'onPress'>;
-}
-
-function openDevice(deviceId: string): void {
-  router.push(`/devices/${deviceId}`);
 }
 
 /** The list beside the map. It needs no map tiles. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BORDER_WIDTH, GUTTER, MIN_TARGET_SIZE, SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/styles';
 
+import { Chevron } from '../Chevron';
 import { Icon } from '../Icon';
 import { ThemedText } from '../ThemedText';
 import { Touchable } from '../Touchable';
@@ -22,7 +23,7 @@ export function UnlocatedBanner({ deviceCount, onPress }: Props) {
       <ThemedText variant="label" tone="text" style={styles.label}>
         {t('map.unlocatedCount', { count: deviceCount })}
       </ThemedText>
-      <Icon name="chevron-forward" size={18} tone="faint" />
+      <Chevron />
     </Touchable>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { buildFeedRows, toggleGroup, type FeedRow } from '@/alarms/feedRows';
 import type { AlarmGroup } from '@/alarms/foldAlarms';
 import { isUnread } from '@/alarms/readState';
 import { useAsyncAction } from '@/lib/useAsyncAction';
+import { openDevice } from '@/navigation/openDevice';
 import { refreshAlarms } from '@/services/alarms/refreshAlarms';
 import { useReadState } from '@/stores/alarmStore';
 import { useDeviceStore } from '@/stores/deviceStore';
@@ -14,6 +14,7 @@ import { useIsOffline } from '@/stores/reachabilityStore';
 import { getUserId } from '@/stores/sessionStore';
 import { showErrorToast } from '@/stores/toastStore';
 
+import { DayHeading } from '../DayHeading';
 import { IconButton } from '../IconButton';
 import { ListPage } from '../page/ListPage';
 import { markRead } from './alarmActions';
@@ -22,7 +23,6 @@ import { AlarmGroupRow } from './AlarmGroupRow';
 import { AlarmGroupSheet } from './AlarmGroupSheet';
 import { AlarmRow } from './AlarmRow';
 import { AlarmSheet } from './AlarmSheet';
-import { DayHeading } from './DayHeading';
 import { FeedStatus } from './FeedStatus';
 import { MarkAllReadButton } from './MarkAllReadButton';
 import { useFilteredFeed, type AlarmFilter } from './useFilteredFeed';
@@ -47,7 +47,7 @@ export function MessagesScreen() {
   function openAlarm(alarm: FeedAlarm) {
     if (!isOffline && isUnread(alarm, readState)) markRead([alarm]);
     const hasAccess = useDeviceStore.getState().devicesById.has(alarm.deviceId);
-    if (hasAccess) router.push(`/devices/${alarm.deviceId}`);
+    if (hasAccess) openDevice(alarm.deviceId);
     else alarmSheet.open(alarm);
   }
 

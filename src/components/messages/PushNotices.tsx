@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { describeAlarm } from '@/alarms/describeAlarm';
 import { i18n } from '@/locales/i18n';
+import { openDevice } from '@/navigation/openDevice';
 import type { PushMessage } from '@/platform/pushChannel';
 import { getAdapters } from '@/services/adapters';
 import { showToast, useToastStore, type Toast } from '@/stores/toastStore';
@@ -18,7 +19,7 @@ function buildAlarmNotice(message: PushMessage): Toast {
     tone: message.type === 'online' ? 'success' : 'warning',
     title: message.deviceName,
     message: describeAlarm(message, i18n.t),
-    onPress: () => router.navigate(`/devices/${message.deviceId}`),
+    onPress: () => openDevice(message.deviceId),
   };
 }
 

@@ -3,10 +3,9 @@ import { z } from 'zod';
 
 import { httpsUrlSchema } from '@/shared/validation/network';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
 import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 import { ThemedText } from '../ThemedText';
 
@@ -36,13 +35,7 @@ export function WebhookForm({ initialUrl, onSubmit }: Props) {
         placeholder="https://"
         {...INPUT_PRESETS.address}
       />
-      <ErrorBanner error={form.error} />
-      <Button
-        label={t('auth.code.send')}
-        isBusy={form.isSubmitting}
-        requiresServer
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('auth.code.send')} requiresServer />
     </>
   );
 }

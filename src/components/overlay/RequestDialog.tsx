@@ -1,8 +1,9 @@
 import { noop } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 
 import { useAsyncAction } from '@/lib/useAsyncAction';
 
+import { ChoiceRow } from '../ChoiceRow';
 import { ErrorBanner } from '../ErrorBanner';
 import { Dialog } from './Dialog';
 
@@ -12,27 +13,27 @@ interface Props {
   message: string;
   confirmLabel: string;
   isDestructive?: boolean;
-  isConfirmDisabled?: boolean;
+  /** Adds a checkbox that enables the confirm button, so that a double tap cannot confirm. */
+  acknowledgementLabel?: string;
   onConfirm: () => Promise<unknown>;
   onCancel: () => void;
-  children?: ReactNode;
 }
 
 /** Confirms a request to the server. It shows the request's progress, and its error for a retry. */
 export function RequestDialog({
   confirmLabel,
-  isConfirmDisabled,
+  acknowledgementLabel,
   onConfirm,
   onCancel,
-  children,
   ...props
 }: Props) {
   const request = useAsyncAction(onConfirm);
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
   return (
     <Dialog
       confirm={{
         label: confirmLabel,
-        disabled: isConfirmDisabled,
+        disabled: acknowledgementLabel !== undefined && !isAcknowledged,
         requiresServer: true,
         isBusy: request.isRunning,
         onPress: request.run,
@@ -41,7 +42,14 @@ export function RequestDialog({
       onCancel={request.isRunning ? noop : onCancel}
       {...props}
     >
-      {children}
+      {acknowledgementLabel !== undefined && (
+        <ChoiceRow
+          role="checkbox"
+          title={acknowledgementLabel}
+          isChecked={isAcknowledged}
+          onChange={setIsAcknowledged}
+        />
+      )}
       <ErrorBanner error={request.error} />
     </Dialog>
   );

@@ -9,6 +9,7 @@ import { CORNER } from '@/theme/metrics';
 import { defineStyles } from '@/theme/styles';
 import { getCardSurface } from '@/theme/surfaces';
 
+import { Chevron } from '../Chevron';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 
@@ -29,7 +30,7 @@ export function ProjectRow({ project }: { project: ListedProject }) {
           <Image alt="" source={previewUrl} recyclingKey={id} style={StyleSheet.absoluteFill} />
         </View>
       }
-      trailing={<Icon name="chevron-forward" size={18} tone="faint" />}
+      trailing={<Chevron />}
     />
   );
 }

@@ -8,9 +8,8 @@ import type { Label } from '@/shared/validation/label';
 import { deviceNameSchema, MAX_LENGTH } from '@/shared/validation/text';
 import { useDeviceStore } from '@/stores/deviceStore';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 import { KnownDeviceBanner } from './KnownDeviceBanner';
 import { LabelScanner } from './LabelScanner';
@@ -63,13 +62,7 @@ export function AddDeviceForm({ initialLabel, onAdded }: Props) {
             maxLength={MAX_LENGTH.deviceName}
             autoFocus
           />
-          <ErrorBanner error={form.error} />
-          <Button
-            label={t('devices.add.submit')}
-            requiresServer
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
+          <SubmitButton form={form} label={t('devices.add.submit')} requiresServer />
         </>
       )}
     </>

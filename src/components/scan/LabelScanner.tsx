@@ -2,9 +2,7 @@ import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { triggerHaptic } from '@/lib/triggerHaptic';
-import { labelSchema, parseLabelUrl, type Label } from '@/shared/validation/label';
-import { useDeviceStore } from '@/stores/deviceStore';
+import { labelSchema, type Label } from '@/shared/validation/label';
 import { showErrorToast } from '@/stores/toastStore';
 
 import { Banner } from '../Banner';
@@ -15,44 +13,10 @@ import { INPUT_PRESETS } from '../form/inputPresets';
 import { useValidatedForm, type ValidatedForm } from '../form/useValidatedForm';
 import { SegmentPicker } from '../SegmentPicker';
 import { ThemedText } from '../ThemedText';
-import { KnownDeviceBanner } from './KnownDeviceBanner';
-import { QrCamera } from './QrCamera';
+import { CameraInput } from './CameraInput';
 import { useCameraPermission } from './useCameraPermission';
 
 const INPUT_MODES = ['camera', 'manual'] as const;
-
-interface CameraInputProps {
-  hasPermission: boolean;
-  onLabel: (label: Label) => void;
-  onError: () => void;
-}
-
-function findDevice(label: Label | null) {
-  return useDeviceStore.getState().devices.find(({ serial }) => serial === label?.serial);
-}
-
-/** Keeps scanning past a foreign code, and past the label of a device that the user already has. */
-function CameraInput({ onLabel, ...props }: CameraInputProps) {
-  const { t } = useTranslation();
-  const [skippedText, setSkippedText] = useState<string | null>(null);
-  const knownDevice = findDevice(parseLabelUrl(skippedText ?? ''));
-
-  function handleScan(text: string) {
-    const label = parseLabelUrl(text);
-    if (!label || findDevice(label)) return setSkippedText(text);
-    triggerHaptic('success');
-    onLabel(label);
-  }
-
-  return (
-    <>
-      <QrCamera onScan={handleScan} {...props} />
-      {knownDevice && <KnownDeviceBanner device={knownDevice} />}
-      {!knownDevice && skippedText !== null && <Banner title={t('devices.scan.notLabel')} />}
-      <ThemedText tone="muted">{t('devices.scan.cameraHint')}</ThemedText>
-    </>
-  );
-}
 
 function ManualInput({ form }: { form: ValidatedForm<Label, Label> }) {
   const { t } = useTranslation();

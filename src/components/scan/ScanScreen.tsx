@@ -1,10 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { triggerHaptic } from '@/lib/triggerHaptic';
 import { goBack } from '@/navigation/goBack';
+import { openDevice } from '@/navigation/openDevice';
 import { labelSchema, type Label } from '@/shared/validation/label';
 import { useDeviceQuery } from '@/stores/deviceStore';
 
@@ -27,7 +28,6 @@ function AddedDevices({
     sortOrder: 'dateAdded',
     filter: ({ id }) => deviceIds.includes(id),
   });
-  const openDevice = (deviceId: string) => router.navigate(`/devices/${deviceId}`);
   return (
     <>
       <Banner tone="success" title={t('devices.add.done')} message={t('devices.add.doneMessage')} />

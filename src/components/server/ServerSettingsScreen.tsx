@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useAsyncAction } from '@/lib/useAsyncAction';
 import { goBack } from '@/navigation/goBack';
@@ -15,10 +15,10 @@ import { testServer } from '@/services/server/testServer';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { changeServer, useServerStore } from '@/stores/serverStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import { SPACE } from '@/theme/metrics';
 
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { ErrorBanner } from '../ErrorBanner';
 import { useValidatedForm } from '../form/useValidatedForm';
 import { ScrollPage } from '../page/ScrollPage';
@@ -95,23 +95,23 @@ export function ServerSettingsScreen() {
         />
       )}
       <ErrorBanner error={form.error} />
-      <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          label={t('server.test')}
-          isBusy={testing.isRunning}
-          disabled={form.isSubmitting}
-          style={styles.button}
-          onPress={testing.run}
-        />
-        <Button
-          label={t('common.save')}
-          isBusy={form.isSubmitting}
-          disabled={testing.isRunning}
-          style={styles.button}
-          onPress={form.submit}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          {
+            variant: 'secondary',
+            label: t('server.test'),
+            isBusy: testing.isRunning,
+            disabled: form.isSubmitting,
+            onPress: testing.run,
+          },
+          {
+            label: t('common.save'),
+            isBusy: form.isSubmitting,
+            disabled: testing.isRunning,
+            onPress: form.submit,
+          },
+        ]}
+      />
       {!isEqual(address, DEFAULT_ADDRESS) && (
         <Button
           variant="text"
@@ -122,8 +122,3 @@ export function ServerSettingsScreen() {
     </ScrollPage>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACE.md },
-  button: { flex: 1 },
-});

@@ -9,6 +9,7 @@ import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/styles';
 import { getCardSurface } from '@/theme/surfaces';
 
+import { Chevron } from '../Chevron';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
@@ -75,7 +76,7 @@ function ExpiryRow({ share, disabled }: ShareProps) {
         <ThemedText variant="label" tone={share.expiresAt === null ? 'muted' : 'accentText'}>
           {timeLeft}
         </ThemedText>
-        <Icon name="chevron-forward" size={18} tone="faint" />
+        <Chevron />
       </SettingRow>
       <ExpirySheet share={share} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>

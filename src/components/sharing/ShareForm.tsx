@@ -5,11 +5,10 @@ import { RIGHT_NAMES, setRight } from '@/fleet/guestRights';
 import { shareRequestSchema, type ShareRequest } from '@/shared/api/deviceOperations';
 import { NO_RIGHTS } from '@/shared/rights';
 
-import { Button } from '../Button';
 import { ChoiceRow } from '../ChoiceRow';
-import { ErrorBanner } from '../ErrorBanner';
 import { FormField } from '../form/FormField';
 import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
 import { Section } from '../Section';
 import { ExpiryField } from './ExpiryField';
@@ -67,8 +66,7 @@ export function ShareForm({ submitLabel, onSubmit }: Props) {
       <Section title={t('sharing.expiry.title')}>
         <ExpiryField value={expiry.value ?? DEFAULT_REQUEST.expiry} onChange={expiry.onChange} />
       </Section>
-      <ErrorBanner error={form.error} />
-      <Button label={submitLabel} requiresServer isBusy={form.isSubmitting} onPress={form.submit} />
+      <SubmitButton form={form} label={submitLabel} requiresServer />
     </>
   );
 }

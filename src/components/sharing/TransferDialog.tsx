@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from '../ChoiceRow';
 import { RequestDialog } from '../overlay/RequestDialog';
 
 interface Props {
@@ -16,7 +15,6 @@ interface Props {
 export function TransferDialog({ name, guestName: guest, onConfirm, onCancel }: Props) {
   const { t } = useTranslation();
   const [isFirstStep, setIsFirstStep] = useState(true);
-  const [isAcknowledged, setIsAcknowledged] = useState(false);
 
   // Both steps share one modal: iOS cannot present a modal while it dismisses another.
   return isFirstStep ? (
@@ -33,16 +31,9 @@ export function TransferDialog({ name, guestName: guest, onConfirm, onCancel }: 
       message={t('sharing.transfer.secondMessage', { guest, name })}
       confirmLabel={t('sharing.transfer.title')}
       isDestructive
-      isConfirmDisabled={!isAcknowledged}
+      acknowledgementLabel={t('sharing.transfer.acknowledge')}
       onConfirm={onConfirm}
       onCancel={onCancel}
-    >
-      <ChoiceRow
-        role="checkbox"
-        title={t('sharing.transfer.acknowledge')}
-        isChecked={isAcknowledged}
-        onChange={setIsAcknowledged}
-      />
-    </RequestDialog>
+    />
   );
 }

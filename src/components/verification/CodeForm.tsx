@@ -1,14 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { verificationCodeSchema } from '@/shared/validation/credentials';
 
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
-import { FormField } from '../form/FormField';
-import { INPUT_PRESETS } from '../form/inputPresets';
+import { SubmitButton } from '../form/SubmitButton';
 import { useValidatedForm } from '../form/useValidatedForm';
-import { SentCodeCard } from './SentCodeCard';
+import { CodeField } from './CodeField';
 import type { SentCode } from './useCodeRequest';
 
 const schema = z.object({ code: verificationCodeSchema });
@@ -21,7 +17,6 @@ interface Props {
 
 /** The last step of a flow that asks for nothing but the code. */
 export function CodeForm({ sentCode, submitLabel, onSubmit }: Props) {
-  const { t } = useTranslation();
   const form = useValidatedForm({
     schema,
     defaultValues: { code: '' },
@@ -29,16 +24,8 @@ export function CodeForm({ sentCode, submitLabel, onSubmit }: Props) {
   });
   return (
     <>
-      <SentCodeCard sentCode={sentCode} onResend={form.clearError} />
-      <FormField
-        form={form}
-        name="code"
-        label={t('auth.code.label')}
-        autoFocus
-        {...INPUT_PRESETS.code}
-      />
-      <ErrorBanner error={form.error} />
-      <Button label={submitLabel} isBusy={form.isSubmitting} requiresServer onPress={form.submit} />
+      <CodeField form={form} name="code" sentCode={sentCode} />
+      <SubmitButton form={form} label={submitLabel} requiresServer />
     </>
   );
 }

@@ -120,9 +120,6 @@ export const devices = {
     switchCaption: 'To you, and to guests who receive alarms',
     feedHint: 'Alarms appear in Messages whether this is on or off.',
     delivery: 'Where your pushes go',
-    messaging: 'Messaging account',
-    linked: 'Linked',
-    notLinked: 'Not linked',
   },
   vncAddress: {
     title: 'VNC address',

@@ -119,9 +119,6 @@ export const devices = {
     switchCaption: '推送给您和有权接收报警的访客',
     feedHint: '无论是否开启，报警都会显示在“消息”中。',
     delivery: '我的推送渠道',
-    messaging: '消息账户',
-    linked: '已绑定',
-    notLinked: '未绑定',
   },
   vncAddress: {
     title: 'VNC 地址',

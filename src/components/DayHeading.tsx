@@ -1,7 +1,7 @@
 import { useTimeFormatter } from '@/lib/useTimeFormatter';
 
-import { Section } from '../Section';
-import { useServerTime } from '../useServerTime';
+import { Section } from './Section';
+import { useServerTime } from './useServerTime';
 
 const UPDATE_INTERVAL_MS = 60_000;
 
