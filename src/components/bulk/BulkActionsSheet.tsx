@@ -32,7 +32,7 @@ export function BulkActionsSheet({ deviceIds, isOpen, onClose }: Props) {
         label: t(`bulk.${type}.label`),
         isDestructive: type === 'release' || type === 'delete',
         requiresServer: true,
-        onPress: () => router.push(`/bulk/${type}?deviceIds=${deviceIds.join(',')}`),
+        onPress: () => router.navigate(`/bulk/${type}?deviceIds=${deviceIds.join(',')}`),
       }))}
     />
   );

@@ -21,7 +21,7 @@ export function DeviceSelectionToolbar({ selectedIds, onCancel }: Props) {
   const deviceIds = devices.map(({ id }) => id);
 
   function openGrid() {
-    router.push({ pathname: '/grid', params: { deviceIds: deviceIds.join(',') } });
+    router.navigate({ pathname: '/grid', params: { deviceIds: deviceIds.join(',') } });
   }
 
   return (

@@ -6,7 +6,7 @@ import {
   MAX_VNC_PASSWORD_LENGTH,
   type LocalPanelFields,
 } from '@/lan/localPanelForm';
-import { goBack } from '@/navigation/goBack';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { MAX_LENGTH } from '@/shared/validation/text';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { useLocalPanelStore, type LocalPanelSettings } from '@/stores/localPanelStore';
@@ -25,6 +25,7 @@ interface Props {
 
 export function LocalPanelForm({ panelId, defaultValues, onSave }: Props) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const panels = useLocalPanelStore((state) => state.panels);
 
   // A duplicate is allowed, because different sites use the same private addresses.
@@ -43,9 +44,10 @@ export function LocalPanelForm({ panelId, defaultValues, onSave }: Props) {
     defaultValues,
     confirmDiscard: true,
     async onSubmit(settings) {
-      if (!(await confirmAddress(settings))) return;
+      if (!(await confirmAddress(settings))) return false;
       await onSave(settings);
-      goBack();
+      closeScreen();
+      return true;
     },
   });
 

@@ -32,7 +32,7 @@ export function LocalPanelRow({ panel, isChecked, onToggle }: Props) {
       leading={!isSelecting && <IconTile icon="tablet-landscape-outline" />}
       trailing={!isSelecting && <Chevron />}
       isChecked={isChecked}
-      onPress={isSelecting ? onToggle : () => router.push(`/local-panels/${panel.id}`)}
+      onPress={isSelecting ? onToggle : () => router.navigate(`/local-panels/${panel.id}`)}
       onLongPress={onToggle}
     />
   );

@@ -39,7 +39,7 @@ export function LocalPanelScreen({ panel }: { panel: LocalDevice }) {
         <IconButton
           icon="create-outline"
           label={t('local.edit')}
-          onPress={() => router.push(`/local-panels/${panel.id}/edit`)}
+          onPress={() => router.navigate(`/local-panels/${panel.id}/edit`)}
         />
       }
     >

@@ -25,7 +25,7 @@ function ScanCard() {
       icon="radio-outline"
       title={t('local.scan.title')}
       caption={wifiAddress ? t('local.scan.caption', { ip: wifiAddress }) : t('common.loading')}
-      onPress={() => router.push('/local-panels/scan')}
+      onPress={() => router.navigate('/local-panels/scan')}
     />
   );
 }
@@ -36,7 +36,9 @@ function GridButton({ panelIds }: { panelIds: string[] }) {
     <IconButton
       icon="grid-outline"
       label={t('local.monitorInGrid')}
-      onPress={() => router.push({ pathname: '/grid', params: { localIds: panelIds.join(',') } })}
+      onPress={() =>
+        router.navigate({ pathname: '/grid', params: { localIds: panelIds.join(',') } })
+      }
     />
   );
 }
@@ -46,7 +48,10 @@ export function LocalScreen() {
   const panels = useLocalPanelStore((state) => state.panels);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const isSelecting = selectedIds.length > 0;
-  const addAction = { label: t('local.addByIp'), onPress: () => router.push('/local-panels/new') };
+  const addAction = {
+    label: t('local.addByIp'),
+    onPress: () => router.navigate('/local-panels/new'),
+  };
 
   function togglePanel(panelId: string) {
     triggerHaptic(isSelecting ? 'choice' : 'longPress');

@@ -24,8 +24,8 @@ export function ScanResultRow({
   const savedPanel = useLocalPanelStore((state) => findByAddress(state.panels, address));
 
   function openResult() {
-    if (savedPanel) router.push(`/local-panels/${savedPanel.id}`);
-    else router.push({ pathname: '/local-panels/new', params: { ip } });
+    if (savedPanel) router.navigate(`/local-panels/${savedPanel.id}`);
+    else router.navigate({ pathname: '/local-panels/new', params: { ip } });
   }
 
   return (

@@ -95,6 +95,7 @@ export function MessagesScreen() {
         </>
       }
       toolbar={<AlarmFilterBar filter={filter} onChange={setFilter} />}
+      scrollResetKey={`${filter.type}/${filter.isUnreadOnly}`}
       list={{
         data: buildFeedRows(alarms, expandedIds),
         keyExtractor: (row) => row.key,

@@ -23,7 +23,7 @@ export function ProjectRow({ project }: { project: ListedProject }) {
       title={name}
       wrapsTitle
       subtitle={t('projects.summary', { version, date: formatDate(downloadedAt) })}
-      onPress={() => router.push(`/projects/${id}`)}
+      onPress={() => router.navigate(`/projects/${id}`)}
       leading={
         <View aria-hidden style={styles.thumbnail}>
           <Icon name="image-outline" tone="faint" />
