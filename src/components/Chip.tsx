@@ -39,7 +39,12 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: Props
 }
 
 const useStyles = defineStyles((colors) => ({
-  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACE.xs,
+  },
   pill: {
     ...getCardSurface(colors, CORNER.pill),
     flexDirection: 'row',

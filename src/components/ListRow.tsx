@@ -8,13 +8,15 @@ import { CheckMark } from './CheckMark';
 import { ThemedText } from './ThemedText';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** `trailing` moves below the texts if it would leave them less than this. */
+const MIN_TEXT_WIDTH = 156;
+
 interface Props extends Pick<
   TouchableProps,
   'onPress' | 'onLongPress' | 'disabled' | 'aria-label' | 'aria-expanded'
 > {
+  /** Never truncated, since the names at one site often differ only at their end. */
   title: string;
-  /** For a title whose end must not be cut off. */
-  wrapsTitle?: boolean;
   subtitle?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -26,7 +28,7 @@ interface Props extends Pick<
 
 export function ListRow({
   title,
-  wrapsTitle,
+
   subtitle,
   leading,
   trailing,
@@ -39,17 +41,17 @@ export function ListRow({
     <>
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       {leading}
-      <View style={styles.texts}>
-        <ThemedText variant="rowTitle" numberOfLines={wrapsTitle ? undefined : 1}>
-          {title}
-        </ThemedText>
-        {typeof subtitle === 'string' ? (
-          <ThemedText variant="caption">{subtitle}</ThemedText>
-        ) : (
-          subtitle
-        )}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <ThemedText variant="rowTitle">{title}</ThemedText>
+          {typeof subtitle === 'string' ? (
+            <ThemedText variant="caption">{subtitle}</ThemedText>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
 
@@ -90,5 +92,13 @@ const useStyles = defineStyles((colors) => ({
     minHeight: 64,
     paddingVertical: 10,
   },
-  texts: { flex: 1, gap: 2 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, gap: 2 },
 }));

@@ -12,7 +12,7 @@ export function StatusLabel({ label, tone }: { label: string; tone: Tone }) {
   return (
     <View style={styles.pill}>
       <StatusDot tone={tone} />
-      <ThemedText variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <ThemedText variant="label" tone={tone} style={styles.label}>
         {label}
       </ThemedText>
     </View>
@@ -27,7 +27,8 @@ const useStyles = defineStyles((colors) => ({
     gap: SPACE.sm,
     minHeight: 30,
     paddingHorizontal: SPACE.md,
-    borderRadius: CORNER.pill,
+    paddingVertical: SPACE.xs,
+    borderRadius: CORNER.lg,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.rim,
   },

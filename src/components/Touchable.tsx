@@ -22,7 +22,7 @@ export function Touchable({ feedback = 'dim', style, onPress, ...props }: Toucha
       style={({ pressed }) => [
         style,
         pressed && styles[feedback],
-        props.disabled && styles.disabled,
+        props.disabled && !props['aria-busy'] && styles.disabled,
       ]}
       onPress={() => onPress?.()}
       {...props}

@@ -16,5 +16,5 @@ export function describeRights(rights: Rights, t: TFunction): string {
   const labels = RIGHT_NAMES.filter((name) => rights[name]).map((name) =>
     t(`sharing.rights.${name}`),
   );
-  return labels.length > 0 ? labels.join(', ') : t('sharing.rights.none');
+  return labels.length > 0 ? labels.join(t('common.listSeparator')) : t('sharing.rights.none');
 }

@@ -9,7 +9,8 @@ export const WORLD_CAMERA: MapCamera = { lat: 30, lng: 10, zoom: 1 };
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 const MAX_LATITUDE = 85;
 const MAX_FIT_ZOOM = 12;
-const FIT_MARGIN = 56;
+/** The horizontal margin also keeps a marker clear of the zoom buttons. */
+const FIT_MARGIN = { x: 76, y: 56 };
 
 export interface Size {
   width: number;
@@ -70,8 +71,8 @@ export function fitCamera(positions: Coordinates[], size: Size): MapCamera {
   const max = projectCoordinates({ lat: Math.min(...lats), lng: Math.max(...lngs) });
 
   const worldSize = Math.min(
-    Math.max(size.width - 2 * FIT_MARGIN, 1) / (max.x - min.x),
-    Math.max(size.height - 2 * FIT_MARGIN, 1) / (max.y - min.y),
+    Math.max(size.width - 2 * FIT_MARGIN.x, 1) / (max.x - min.x),
+    Math.max(size.height - 2 * FIT_MARGIN.y, 1) / (max.y - min.y),
   );
   return {
     ...unprojectPoint({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 }),

@@ -31,7 +31,6 @@ export function ActivityRow({ entry }: { entry: Activity }) {
   return (
     <ListRow
       title={sentence}
-      wrapsTitle
       subtitle={details || undefined}
       leading={<IconTile icon={ICONS[entry.type]} size={36} />}
       trailing={<ThemedText variant="mono">{formatter.formatTime(entry.occurredAt)}</ThemedText>}

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   brand: { alignItems: 'center', justifyContent: 'center' },
-  largeBrand: { gap: SPACE.xs, paddingTop: SPACE.xxl, paddingBottom: SPACE.sm },
+  largeBrand: { marginTop: 'auto', gap: SPACE.xs, paddingTop: SPACE.xxl, paddingBottom: SPACE.sm },
   compactBrand: { flexDirection: 'row', gap: SPACE.md, paddingTop: SPACE.lg },
   tagline: { maxWidth: 240, textAlign: 'center' },
 });

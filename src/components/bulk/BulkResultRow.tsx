@@ -34,7 +34,6 @@ export function BulkResultRow({ action, item }: { action: BulkAction; item: Bulk
   return (
     <ListRow
       title={device.name}
-      wrapsTitle
       subtitle={
         <ThemedText variant="mono" numberOfLines={1} ellipsizeMode="head">
           {device.serial}

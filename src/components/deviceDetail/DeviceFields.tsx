@@ -14,7 +14,7 @@ export function DeviceFields({ device }: { device: FleetDevice }) {
   const groupNames = groups
     .filter(({ deviceIds }) => deviceIds.has(device.id))
     .map(({ name }) => name)
-    .join(t('devices.detail.listSeparator'));
+    .join(t('common.listSeparator'));
   const none = t('devices.detail.none');
 
   return (

@@ -29,8 +29,6 @@ export const DeviceRow = memo(function DeviceRow({
   return (
     <ListRow
       title={device.name}
-      // The names at one site often differ only at their end.
-      wrapsTitle
       isChecked={isChecked}
       onPress={() => onPress(device.id)}
       onLongPress={onLongPress && (() => onLongPress(device.id))}
@@ -56,6 +54,6 @@ export const DeviceRow = memo(function DeviceRow({
 });
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  serial: { flex: 1, marginLeft: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  serial: { flexShrink: 1, marginLeft: 2 },
 });

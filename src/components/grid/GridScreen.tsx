@@ -62,7 +62,7 @@ export function GridScreen() {
       }
     >
       {isFocused && items.length > 0 && <KeepAwake />}
-      <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.content}>
+      <SafeAreaView edges={['bottom']} style={styles.content}>
         {hiddenCount > 0 && (
           <Banner
             tone="accent"

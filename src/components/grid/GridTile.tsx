@@ -59,7 +59,13 @@ export function GridTile({ panel, delayMs, isWide }: Props) {
         </ThemedText>
         <View style={styles.status}>
           <StatusDot tone={tone} />
-          <ThemedText variant="caption" tone={tone} numberOfLines={1} style={styles.text}>
+          <ThemedText
+            variant="caption"
+            tone={tone}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.text}
+          >
             {label}
           </ThemedText>
         </View>

@@ -30,7 +30,9 @@ export function AddMembersScreen({ group }: { group: DeviceGroup }) {
     <DevicePickerPage
       title={t('groups.addDevices')}
       filter={(device) => !initialMemberIds.has(device.id)}
-      emptyTitle={t('groups.picker.nothingToAdd')}
+      emptyTitle={t(
+        initialMemberIds.size > 0 ? 'groups.picker.allAdded' : 'groups.picker.nothingToAdd',
+      )}
       selectedIds={selectedIds}
       onChange={setSelectedIds}
       submitButton={{

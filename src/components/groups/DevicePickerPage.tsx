@@ -104,7 +104,7 @@ export function DevicePickerPage({
         ListEmptyComponent: (
           <EmptyView
             icon="tablet-landscape-outline"
-            title={totalCount > 0 ? t('groups.picker.noMatches') : emptyTitle}
+            title={totalCount > 0 ? t('devices.list.noMatch') : emptyTitle}
           />
         ),
       }}

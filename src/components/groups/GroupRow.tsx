@@ -12,7 +12,6 @@ export function GroupRow({ group }: { group: DeviceGroup }) {
   return (
     <ListRow
       title={group.name}
-      wrapsTitle
       subtitle={summary}
       leading={<IconTile icon="folder-outline" />}
       trailing={<Chevron />}

@@ -35,7 +35,8 @@ export function FleetMap({ locatedDevices, unlocatedDevices, clusterIndex }: Pro
   const markers = useClusterMarkers(clusters, selectedClusterId, (cluster: DeviceCluster) => {
     const splitZoom = cluster.getSplitZoom();
     if (splitZoom === null) setSelection({ type: 'cluster', clusterId: cluster.id });
-    else viewport.zoomTo(splitZoom, cluster);
+    // A marker that is not split is centred too, since its callout could cover it.
+    viewport.zoomTo(splitZoom ?? viewport.camera.zoom, cluster);
   });
 
   function getListProps() {

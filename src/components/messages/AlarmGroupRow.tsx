@@ -29,7 +29,6 @@ export function AlarmGroupRow({ group, isUnread, isExpanded, onPress, onShowActi
   return (
     <ListRow
       title={title}
-      wrapsTitle
       aria-expanded={isExpanded}
       onPress={() => onPress(group)}
       onLongPress={() => onShowActions(group)}

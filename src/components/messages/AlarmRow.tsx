@@ -44,7 +44,6 @@ export const AlarmRow = memo(function AlarmRow({
   return (
     <ListRow
       title={alarm.deviceName}
-      wrapsTitle
       onPress={() => onPress(alarm)}
       onLongPress={() => onShowDetails(alarm)}
       leading={<AlarmIcon kind={alarm.type} isUnread={isUnread} isNested={isNested} />}

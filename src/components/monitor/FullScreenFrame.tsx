@@ -37,7 +37,7 @@ export function FullScreenFrame({ tools, alert, isPortrait, onExit, children }: 
           {children}
           {alert ? (
             <View role="alert" style={styles.alert}>
-              <ThemedText variant="label" tone="warning" numberOfLines={1}>
+              <ThemedText variant="label" tone="warning">
                 {alert}
               </ThemedText>
             </View>

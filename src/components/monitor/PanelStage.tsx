@@ -46,6 +46,11 @@ export function PanelStage({ controller, image, state, style }: Props) {
 
   useEffect(() => cancelTouch, [cancelTouch]);
 
+  function getOverlayLabel(): string | undefined {
+    if (frameSize) return t('monitor.pictureOutdated');
+    return status === 'connecting' ? undefined : t('monitor.noPicture');
+  }
+
   return (
     <View style={[styles.stage, style]}>
       <View
@@ -59,10 +64,7 @@ export function PanelStage({ controller, image, state, style }: Props) {
       >
         <PanelPicture image={image} bounds={bounds} />
       </View>
-      <PictureOverlay
-        status={status}
-        label={frameSize ? t('monitor.pictureOutdated') : t('monitor.noPicture')}
-      />
+      <PictureOverlay status={status} label={getOverlayLabel()} />
     </View>
   );
 }

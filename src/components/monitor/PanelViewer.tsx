@@ -88,10 +88,7 @@ export function PanelViewer({ title, serial, controlStatus, ...noticeOptions }: 
       ) : (
         // The header's offline banner would move the picture under the user's finger.
         <FixedPage title={title} worksOffline actions={headerActions}>
-          <SafeAreaView
-            edges={['left', 'right', 'bottom']}
-            style={[styles.fill, !isPortrait && styles.horizontal]}
-          >
+          <SafeAreaView edges={['bottom']} style={[styles.fill, !isPortrait && styles.horizontal]}>
             <PanelStage
               {...stageProps}
               style={

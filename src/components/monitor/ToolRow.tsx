@@ -25,6 +25,9 @@ export function ToolRow({ tools }: { tools: ViewerTool[] }) {
           <ThemedText
             variant="caption"
             tone={isActive ? 'accentText' : 'muted'}
+            // A second row of tools would push a warning off a small screen.
+            numberOfLines={1}
+            adjustsFontSizeToFit
             style={styles.label}
           >
             {label}
@@ -36,9 +39,10 @@ export function ToolRow({ tools }: { tools: ViewerTool[] }) {
 }
 
 const useStyles = defineStyles((colors) => ({
-  row: { ...getCardSurface(colors), flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.xs },
+  row: { ...getCardSurface(colors), flexDirection: 'row', padding: SPACE.xs },
   tool: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: SPACE.xs,
     minWidth: MIN_TARGET_SIZE,

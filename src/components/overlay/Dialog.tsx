@@ -50,11 +50,12 @@ export function Dialog({
             </ThemedText>
             {message ? <ThemedText tone="muted">{message}</ThemedText> : null}
             {children}
+            {/* The buttons scroll too, so that they cannot hide a checkbox or an error. */}
+            <View style={styles.actions}>
+              <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+              <Button variant={isDestructive ? 'destructiveText' : 'text'} {...confirm} />
+            </View>
           </ScrollView>
-          <View style={styles.actions}>
-            <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-            <Button variant={isDestructive ? 'destructiveText' : 'text'} {...confirm} />
-          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -76,11 +77,12 @@ const useStyles = defineStyles((colors) => ({
     maxHeight: '86%',
     backgroundColor: colors.chrome,
   },
-  content: { gap: SPACE.md, padding: SPACE.xl, paddingBottom: SPACE.xs },
+  content: { gap: SPACE.md, padding: SPACE.xl, paddingBottom: SPACE.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    padding: SPACE.md,
+    marginTop: SPACE.xs,
+    marginHorizontal: -SPACE.md,
   },
 }));

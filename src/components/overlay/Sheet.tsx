@@ -61,7 +61,7 @@ function SheetContent({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) 
       onAccessibilityEscape={onClose}
       style={{ paddingBottom: insets.bottom + SPACE.lg }}
     >
-      <ThemedText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+      <ThemedText variant="heading" role="heading" style={styles.title}>
         {title}
       </ThemedText>
       {children}

@@ -50,7 +50,7 @@ export function ToastOutlet() {
         <Icon name={TONE_ICONS[toast.tone]} tone={toast.tone} />
         <View style={styles.texts}>
           {toast.title ? (
-            <ThemedText variant="rowTitle" numberOfLines={1}>
+            <ThemedText variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
               {toast.title}
             </ThemedText>
           ) : null}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { ThemedText } from '../ThemedText';
@@ -18,7 +18,11 @@ export function PageTitle({ title, layout, leadingWidth, trailingWidth }: Props)
   const { collapseProgress, geometry } = layout;
   const { barTop, collapseDistance, contentWidth, paddingLeft } = geometry;
   const isLarge = collapseDistance > 0;
-  const fontSize = isLarge ? fitTitleFontSize(title, contentWidth) : BAR_TITLE_FONT_SIZE;
+  const maxFontScale = isLarge ? 1.1 : 1.5;
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const fontSize = isLarge
+    ? fitTitleFontSize(title, contentWidth / fontScale)
+    : BAR_TITLE_FONT_SIZE;
   const collapsedScale = BAR_TITLE_FONT_SIZE / fontSize;
   const collapsedWidth = (contentWidth - leadingWidth - trailingWidth) / collapsedScale;
   const expandedOffset = isLarge ? BAR_HEIGHT : 0;
@@ -41,7 +45,8 @@ export function PageTitle({ title, layout, leadingWidth, trailingWidth }: Props)
         variant="title"
         role="heading"
         numberOfLines={1}
-        maxFontSizeMultiplier={isLarge ? 1.1 : 1.5}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={maxFontScale}
         style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
       >
         {title}

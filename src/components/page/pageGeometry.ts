@@ -9,7 +9,7 @@ const MAX_TITLE_FONT_SIZE = 34;
 const MIN_TITLE_FONT_SIZE = 22;
 
 /** Average glyph widths of the title's font, as fractions of the font size. */
-const LATIN_GLYPH_WIDTH = 0.58;
+const LATIN_GLYPH_WIDTH = 0.61;
 const CJK_GLYPH_WIDTH = 1;
 const CJK_CHARACTERS = /[\u2e80-\u9fff\uac00-\ud7af\uff00-\uffef]/g;
 

@@ -21,7 +21,6 @@ export function ProjectRow({ project }: { project: ListedProject }) {
   return (
     <ListRow
       title={name}
-      wrapsTitle
       subtitle={t('projects.summary', { version, date: formatDate(downloadedAt) })}
       onPress={() => router.navigate(`/projects/${id}`)}
       leading={

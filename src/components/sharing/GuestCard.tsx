@@ -129,6 +129,7 @@ const useStyles = defineStyles((colors) => ({
     gap: SPACE.md,
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
   },
   texts: { flex: 1 },
 }));

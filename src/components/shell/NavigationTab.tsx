@@ -61,6 +61,7 @@ const useStyles = defineStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingHorizontal: 2,
     paddingVertical: SPACE.xs,
   },
   label: { fontSize: 11, lineHeight: 16 },

@@ -12,6 +12,7 @@ export const common = {
   more: 'More actions',
   loading: 'Loading',
   notSet: 'Not set',
+  listSeparator: ', ',
   today: 'Today',
   yesterday: 'Yesterday',
   online: 'Online',
@@ -34,7 +35,7 @@ export const common = {
   },
   unreachable: {
     title: 'Server unreachable',
-    message: 'Showing saved data. You can make changes again when it is back.',
+    message: 'Saved data is read-only for now.',
   },
   notCached: {
     title: 'Nothing saved yet',

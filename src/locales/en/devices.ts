@@ -71,7 +71,6 @@ export const devices = {
     justConnected: 'Connected just now',
     notReporting: 'Not reporting to the server',
     none: 'None',
-    listSeparator: ', ',
     access: 'Access',
     yourAccess: 'Your access',
     duration: 'Duration',

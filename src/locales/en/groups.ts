@@ -21,7 +21,7 @@ export const groups = {
   picker: {
     selectMatches: 'Select all matches',
     selection: '{{selectedCount}} of {{totalCount}} selected',
-    noMatches: 'No matching devices',
+    allAdded: 'All your panels are in this group',
     nothingToAdd: 'No devices to add',
   },
   empty: {

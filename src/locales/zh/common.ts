@@ -12,6 +12,7 @@ export const common = {
   more: '更多操作',
   loading: '加载中',
   notSet: '未设置',
+  listSeparator: '、',
   today: '今天',
   yesterday: '昨天',
   online: '在线',
@@ -34,7 +35,7 @@ export const common = {
   },
   unreachable: {
     title: '无法连接服务器',
-    message: '正在显示已保存的数据，连接恢复后才能修改。',
+    message: '已保存的数据暂时只读。',
   },
   notCached: {
     title: '暂无已保存的数据',

@@ -70,7 +70,6 @@ export const devices = {
     justConnected: '刚刚连接',
     notReporting: '未向服务器上报',
     none: '无',
-    listSeparator: '、',
     access: '访问',
     yourAccess: '我的权限',
     duration: '有效期',

@@ -21,7 +21,7 @@ export const groups = {
   picker: {
     selectMatches: '全选搜索结果',
     selection: '已选 {{selectedCount}} / {{totalCount}}',
-    noMatches: '没有匹配的设备',
+    allAdded: '您的所有面板都已在此分组中',
     nothingToAdd: '没有可添加的设备',
   },
   empty: {
