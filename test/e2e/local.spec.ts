@@ -47,6 +47,19 @@ test("a panel's password is saved only in the secret store", async ({ openApp })
   expect(keys).toEqual([expect.stringMatching(/^secret\//)]);
 });
 
+test('input is not discarded unasked after a duplicate address was declined', async ({
+  openApp,
+}) => {
+  const page = await openApp(member, { path: '/local' });
+  await addPanelByIp(page, { ip: '192.0.2.40', name: 'Palletiser' });
+  await addPanelByIp(page, { ip: '192.0.2.40', name: 'Wrapper' });
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+
+  await page.getByRole('button', { name: 'Back' }).tap();
+
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+});
+
 test('an edited panel shows its new name', async ({ openApp }) => {
   const page = await openApp(member, { path: '/local' });
   await addPanelByIp(page, { ip: '192.0.2.40', name: 'Palletiser' });

@@ -1,18 +1,16 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
 import { seedProjects } from '../../../dev/seed/seedProjects';
 import { APP_ROUTES, resolveUrl } from '../../support/appRoutes';
+import { saveLocalPanels } from './savedLocalPanels';
 
 const LOCAL_PASSWORD = 'local-pw';
-const DEFAULT_NAMES = { owner: 'Service Engineer', guest: 'Shift Lead', device: 'Mixing line' };
 
 /** Creates an account with content on every screen, and returns the path of each route. */
-export async function prepareScreenTour({ backend, startPanel }, names = DEFAULT_NAMES) {
-  const owner = await backend.addMember(names.owner);
-  const device = await backend.addDevice(owner, { name: names.device });
-  await backend.shareDevice(owner, device, await backend.addMember(names.guest));
+export async function prepareScreenTour({ backend, startPanel }) {
+  const owner = await backend.addMember('Owner');
+  const device = await backend.addDevice(owner);
+  await backend.shareDevice(owner, device, await backend.addMember('Guest'));
   const groupId = await backend.addGroup(owner, [device]);
 
   const position = { lat: 48.78, lng: 9.18 };
@@ -26,23 +24,12 @@ export async function prepareScreenTour({ backend, startPanel }, names = DEFAULT
   await seedProjects(backend.context, owner.id);
   const projects = await backend.context.collections.projects.where('userId', '==', owner.id).get();
 
-  const panelId = randomUUID();
-  const localPanel = {
-    id: panelId,
-    name: names.device,
-    ip: panel.host,
-    port: panel.port,
-    lastSeen: null,
-  };
-  const storage = {
-    localPanels: JSON.stringify({ version: 1, value: [localPanel] }),
-    [`secret/vncPassword.${panelId}`]: LOCAL_PASSWORD,
-  };
+  const { ids, storage } = saveLocalPanels([panel], LOCAL_PASSWORD);
 
   const params = {
     deviceId: device.id,
     groupId,
-    panelId,
+    panelId: ids[0],
     projectId: projects.docs[0].id,
     actionType: 'share',
   };
@@ -53,9 +40,16 @@ export async function prepareScreenTour({ backend, startPanel }, names = DEFAULT
   return { owner, storage, routes };
 }
 
-/** Loads `path` and waits until nothing on it is loading. */
+/** Opens `path` without a page load, and waits until nothing on its screen is loading. */
 export async function visitScreen(page, path) {
-  await page.goto(path);
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: /Loading|加载中/ })).toHaveCount(0);
+  const heading = page.getByRole('heading').first();
+  const previousHeading = await heading.elementHandle();
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await previousHeading.waitForElementState('hidden');
+  await expect(heading).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(page).toHaveURL((url) => url.pathname === path.split('?')[0]);
 }
