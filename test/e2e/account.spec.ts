@@ -30,7 +30,7 @@ async function requestPhoneChange(page, backend, phone, password) {
 async function expectAcceptedSession(page, backend, password) {
   await requestPhoneChange(page, backend, createPhone(), password);
   await expect(page.getByRole('timer')).toBeVisible();
-  await getButton(page, 'Back').tap();
+  await getButton(page, /^Back/).tap();
 }
 
 async function changeEmail(page, backend, email, password) {

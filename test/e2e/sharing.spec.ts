@@ -76,7 +76,7 @@ test('acceptance 7: after Transfer the guest shows Owner and the owner shows Gue
 
   await expect(getDeviceRow(guestPage, 'Line 1')).toContainText('Owner');
   await expect(ownerPage.getByText('Shared byPlant Operator')).toBeVisible();
-  await getButton(ownerPage, 'Back').tap();
+  await getButton(ownerPage, /^Back/).tap();
   await expect(getDeviceRow(ownerPage, 'Line 1')).toContainText('Guest');
 });
 

@@ -29,7 +29,7 @@ test('acceptance 11: a second user who opens VNC sees "Occupied: <username>"', a
   await expectText(guestPage, 'Occupied: Owner');
   await (await createTouchScreen(guestPage)).tap(START);
 
-  await getButton(ownerPage, 'Back').tap();
+  await getButton(ownerPage, /^Back/).tap();
   await getButton(guestPage, 'Take control').tap();
   await expectText(guestPage, 'In control');
   expect(panel.inputs).toEqual([]);

@@ -16,11 +16,14 @@ interface Props {
 
 export function BackLink({ previousTitle, collapseProgress }: Props) {
   const { t } = useTranslation();
+  const label = previousTitle
+    ? t('common.backWithTitle', { title: previousTitle })
+    : t('common.back');
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - 2 * collapseProgress.get()),
   }));
   return (
-    <Touchable aria-label={t('common.back')} onPress={goBack} style={styles.link}>
+    <Touchable aria-label={label} onPress={goBack} style={styles.link}>
       <Icon name="chevron-back" size={24} tone="text" />
       <Animated.View aria-hidden style={[styles.label, fadeStyle]}>
         <ThemedText variant="rowTitle" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>

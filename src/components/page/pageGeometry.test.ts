@@ -27,6 +27,10 @@ test('a short title has the full font size', () => {
   assert.equal(fitTitleFontSize('Devices', 288), 34);
 });
 
+test('a title of wide letters shrinks enough for a 320 dp phone', () => {
+  assert.equal(fitTitleFontSize('Change Password', 288), 31);
+});
+
 test('a Chinese title shrinks by its full-width glyphs', () => {
   assert.equal(fitTitleFontSize('二号灌装线主控制面板', 288), 28);
 });

@@ -1,5 +1,6 @@
 export const common = {
   back: 'Back',
+  backWithTitle: 'Back, {{title}}',
   cancel: 'Cancel',
   close: 'Close',
   done: 'Done',

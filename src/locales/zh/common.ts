@@ -1,5 +1,6 @@
 export const common = {
   back: '返回',
+  backWithTitle: '返回，{{title}}',
   cancel: '取消',
   close: '关闭',
   done: '完成',
