@@ -15,6 +15,8 @@ import { ThemedText } from '../ThemedText';
 
 const MAX_FORM_WIDTH = 440;
 const MIN_HEIGHT_FOR_LARGE_LOGO = 720;
+/** A taller window centres this height, not the form, which would move as its fields change. */
+const CONTENT_HEIGHT = 800;
 
 function Glow() {
   const { accent } = useThemeColors();
@@ -51,6 +53,7 @@ function Brand() {
 
 /** The first page of a signed-out user: the logo above one narrow form. */
 export function WelcomePage({ title, children }: { title: string; children: ReactNode }) {
+  const paddingTop = Math.max(0, (useWindowDimensions().height - CONTENT_HEIGHT) / 2);
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
   // Records the title for the back link of the next screen.
   usePreviousTitle(title);
@@ -61,7 +64,7 @@ export function WelcomePage({ title, children }: { title: string; children: Reac
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
+          contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
         >
           <Brand />
           <ThemedText variant="heading" role="heading" aria-level={1}>
@@ -86,7 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   brand: { alignItems: 'center', justifyContent: 'center' },
-  largeBrand: { marginTop: 'auto', gap: SPACE.xs, paddingTop: SPACE.xxl, paddingBottom: SPACE.sm },
+  largeBrand: { gap: SPACE.xs, paddingTop: SPACE.xxl, paddingBottom: SPACE.sm },
   compactBrand: { flexDirection: 'row', gap: SPACE.md, paddingTop: SPACE.lg },
   tagline: { maxWidth: 240, textAlign: 'center' },
 });

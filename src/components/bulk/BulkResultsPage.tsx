@@ -53,7 +53,7 @@ export function BulkResultsPage({ run, onRetry }: { run: BulkRun; onRetry: () =>
         needsRetry ? (
           <Button label={t('common.retry')} requiresServer onPress={onRetry} />
         ) : (
-          <Button label={t('common.done')} isBusy={isSending} onPress={goBack} />
+          <Button label={t('common.done')} disabled={isSending} onPress={goBack} />
         )
       }
     />

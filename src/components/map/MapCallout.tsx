@@ -2,11 +2,13 @@ import { View } from 'react-native';
 
 import type { FleetDevice } from '@/fleet/fleetDevice';
 import { openDevice } from '@/navigation/openDevice';
-import { BORDER_WIDTH, SPACE } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/styles';
 import { getFloatingSurface } from '@/theme/surfaces';
 
-import { DeviceRow } from '../devices/DeviceRow';
+import { Chevron } from '../Chevron';
+import { ThemedText } from '../ThemedText';
+import { Touchable } from '../Touchable';
 
 /** Leaves the map provider's logo visible, as its terms require. */
 const LOGO_CLEARANCE = 36;
@@ -14,11 +16,18 @@ const LOGO_CLEARANCE = 36;
 export function MapCallout({ device }: { device: FleetDevice }) {
   const styles = useStyles();
   return (
-    <View testID="map-callout" style={styles.callout}>
-      <View style={styles.row}>
-        <DeviceRow device={device} onPress={openDevice} />
+    <Touchable
+      testID="map-callout"
+      feedback="dimSlightly"
+      onPress={() => openDevice(device.id)}
+      style={styles.callout}
+    >
+      <View style={styles.texts}>
+        <ThemedText variant="rowTitle">{device.name}</ThemedText>
+        <ThemedText variant="mono">{device.serial}</ThemedText>
       </View>
-    </View>
+      <Chevron />
+    </Touchable>
   );
 }
 
@@ -30,9 +39,11 @@ const useStyles = defineStyles((colors) => ({
     right: SPACE.md,
     bottom: LOGO_CLEARANCE,
     maxWidth: 420,
-    overflow: 'hidden',
-    backgroundColor: colors.page,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
   },
-  // The negative margin clips the row's separator.
-  row: { paddingHorizontal: SPACE.md, marginBottom: -BORDER_WIDTH },
+  texts: { flex: 1 },
 }));

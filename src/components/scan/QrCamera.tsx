@@ -11,7 +11,7 @@ import { getCardSurface, getFloatingSurface } from '@/theme/surfaces';
 import { IconButton } from '../IconButton';
 
 const WINDOW_HEIGHT_FRACTION = 0.45;
-const TARGET_FRACTION = 0.7;
+const TARGET_FRACTION = 0.6;
 
 interface Props {
   hasPermission: boolean;
