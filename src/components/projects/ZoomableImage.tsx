@@ -23,17 +23,19 @@ export function ZoomableImage({ uri, label, zoomRef, onError }: Props) {
         setContainerSize({ width: layout.width, height: layout.height })
       }
     >
-      {/* The key resets the zoom on rotation, which could leave the image out of bounds. */}
-      <ResumableZoom key={containerSize.width} ref={zoomRef} extendGestures scaleMode="clamp">
-        <Image
-          accessible
-          accessibilityLabel={label}
-          source={uri}
-          style={aspectRatio ? fitContainer(aspectRatio, containerSize) : containerSize}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          onError={onError}
-        />
-      </ResumableZoom>
+      {containerSize.width > 0 && (
+        // The key resets the zoom on rotation, which could leave the image out of bounds.
+        <ResumableZoom key={containerSize.width} ref={zoomRef} extendGestures scaleMode="clamp">
+          <Image
+            accessible
+            accessibilityLabel={label}
+            source={uri}
+            style={aspectRatio ? fitContainer(aspectRatio, containerSize) : containerSize}
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            onError={onError}
+          />
+        </ResumableZoom>
+      )}
       {aspectRatio === null && <Spinner size="large" style={StyleSheet.absoluteFill} />}
     </View>
   );
