@@ -12,6 +12,8 @@ import {
   submitSignIn,
 } from './support/accountActions';
 import { expect, test } from './support/fixtures';
+import { waitForSavedList } from './support/fleetScreens';
+import { setAppVisible } from './support/liveView';
 import { getButton } from './support/getButton';
 
 const EXPIRED_NOTICE = 'Your sign-in has expired. Sign in again.';
@@ -90,6 +92,7 @@ test('a revoked session is refused at its next call and goes to Sign In', async 
   const { serial, key } = await backend.addUnit();
   const page = await openApp(member, { path: `/add?serial=${serial}&key=${key}` });
   await getField(page, 'Name').fill('Line 1');
+  await waitForSavedList(page, 'devices');
 
   // Revocation times have a resolution of 1 s, so one in the second of the sign-in has no effect.
   await expect(async () => {
@@ -102,6 +105,35 @@ test('a revoked session is refused at its next call and goes to Sign In', async 
   await expectSignInScreen(page);
   await expect(page.getByText(EXPIRED_NOTICE)).toBeVisible();
   expect((await backend.readDocument(`units/${serial}`)).deviceId).toBeNull();
+});
+
+test('a start with a valid session requests no new token, which would restart the listeners', async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openApp(await backend.addMember('Owner'), { path: 'about:blank' });
+  const urls = [];
+  page.on('request', (request) => urls.push(request.url()));
+
+  await page.goto('/');
+  await waitForSavedList(page, 'devices');
+
+  expect(urls.filter((url) => url.includes('securetoken'))).toEqual([]);
+});
+
+test('an account that is disabled in the background goes to Sign In on return', async ({
+  backend,
+  openApp,
+}) => {
+  const member = await backend.addMember('Owner');
+  const page = await openApp(member);
+  await waitForSavedList(page, 'devices');
+
+  await setAppVisible(page, false);
+  await backend.context.auth.updateUser(member.id, { disabled: true });
+  await setAppVisible(page, true);
+
+  await expect(page.getByText(EXPIRED_NOTICE)).toBeVisible();
 });
 
 test('a disabled account goes to Sign In and keeps the server settings', async ({
