@@ -42,7 +42,7 @@ export function createFunctions(createAdapters: () => BackendAdapters, options: 
         timeoutSeconds: API_TIMEOUT_SECONDS,
       },
       ({ data }) =>
-        data && deliverAlarm(getContext(), { ...data.data(), id: data.id } as StoredAlarm),
+        data?.exists && deliverAlarm(getContext(), { ...data.data(), id: data.id } as StoredAlarm),
     ),
     profileUpdated: onDocumentUpdated(
       { ...options, document: 'users/{userId}', retry: true },
