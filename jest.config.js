@@ -23,7 +23,10 @@ export default {
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+        {
+          presets: ['babel-preset-expo'],
+          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+        },
       ],
     },
   })),

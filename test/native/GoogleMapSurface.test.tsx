@@ -7,7 +7,7 @@ import { Circle } from 'react-native-svg';
 
 import { GoogleMapSurface } from '../../modules/phone/GoogleMapSurface';
 import { useClusterMarkers } from '../../src/components/map/useClusterMarkers';
-import { buildClusterIndex } from '../../src/fleet/deviceClusters';
+import { createClusterer } from '../../src/fleet/deviceClusters';
 import '../../src/locales/i18n';
 import { COLOR_SCHEMES } from '../../src/theme/colorSchemes';
 
@@ -21,7 +21,7 @@ const DEVICES = range(300).map((index) => ({
 const DEVICES_WITH_ONE_OFFLINE = [{ ...DEVICES[0], online: false }, ...DEVICES.slice(1)];
 
 function TestMap({ devices }) {
-  const clusters = buildClusterIndex(devices).getClusters([-180, -85, 180, 85], CAMERA.zoom);
+  const clusters = createClusterer()(devices).getClusters([-180, -85, 180, 85], CAMERA.zoom);
   const markers = useClusterMarkers(clusters, undefined, jest.fn());
   return <GoogleMapSurface initialCamera={CAMERA} colorScheme="dark" markers={markers} />;
 }
