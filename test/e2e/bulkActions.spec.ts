@@ -159,7 +159,7 @@ test('deleted panels leave the list without waiting for its listener', async ({
 });
 
 for (const fault of ['cut', 'freeze']) {
-  test(`fault: after a ${fault} of the server link, a bulk share reports each panel and completes on retry @large`, async ({
+  test(`fault: after a ${fault} of the server link, a bulk share reports each panel and completes on retry`, async ({
     backend,
     openApp,
   }) => {

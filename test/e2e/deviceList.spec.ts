@@ -76,7 +76,7 @@ test('the sort order outlasts a restart and follows a live status change', async
   await expectRowNames(page, ['Line 10', 'Kühlhaus', 'Line 2']);
 });
 
-test('a search in a scrolled list shows its first match @large', async ({ backend, openApp }) => {
+test('a search in a scrolled list shows its first match', async ({ backend, openApp }) => {
   const owner = await backend.addMember('Owner');
   await writeFleet(backend.context, owner.id, 100);
   const page = await openApp(owner);
@@ -119,7 +119,7 @@ test('"Select all" hands only the filtered devices to the bulk actions', async (
 });
 
 for (const deviceCount of [31, 300]) {
-  test(`F4: a guest sees all ${deviceCount} shared panels and an alarm of the last @large`, async ({
+  test(`F4: a guest sees all ${deviceCount} shared panels and an alarm of the last`, async ({
     backend,
     openApp,
   }) => {

@@ -19,7 +19,7 @@ async function selectMenuItem(page, name) {
   await page.getByRole('button', { name }).tap();
 }
 
-test('select-all creates a group of 300 panels @large', async ({ backend, openApp }) => {
+test('select-all creates a group of 300 panels', async ({ backend, openApp }) => {
   const { owner } = await createOwner(backend, 300);
   const page = await openNewGroup(openApp, owner, 'All sites');
 

@@ -104,10 +104,7 @@ test('the feed loads older pages, and a new alarm leaves no gap between them', a
   await expect(getRows(page, /Fault [1-5]$/)).toHaveCount(5);
 });
 
-test('the type filter finds an alarm beyond the first page @large', async ({
-  backend,
-  openApp,
-}) => {
+test('the type filter finds an alarm beyond the first page', async ({ backend, openApp }) => {
   const { owner, device } = await addOwnedDevice(backend);
   const oldestEvent = { type: 'offline', raisedAt: YESTERDAY_NOON };
   await raiseAlarms(backend, device, [oldestEvent, ...createFaults(100)]);
@@ -117,7 +114,7 @@ test('the type filter finds an alarm beyond the first page @large', async ({
   await expect(getRows(page, /Mixer/)).toHaveText([/Went offline/]);
 });
 
-test('the unread filter and the badge find an alarm beyond the first page @large', async ({
+test('the unread filter and the badge find an alarm beyond the first page', async ({
   backend,
   openApp,
 }) => {

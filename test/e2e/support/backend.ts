@@ -3,9 +3,9 @@ import { sortBy } from 'es-toolkit';
 
 import { getDevContext } from '../../../dev/functions/getDevContext';
 import { getOutbox } from '../../../dev/functions/outbox';
+import { deleteMatching } from '../../../functions/src/database/writeMatching';
 import { createBackendHelpers } from '../../support/backendHelpers';
 import { addGroup, shareDevice } from '../../support/sharing';
-import { deleteListedDocuments } from './emulatorCleanup';
 
 /** Returns what was sent to a phone number, e-mail address or webhook URL, oldest first. */
 async function readOutbox(recipient) {
@@ -18,6 +18,16 @@ async function readOutbox(recipient) {
 async function waitForMessage(recipient, count = 1) {
   await expect.poll(async () => (await readOutbox(recipient)).length).toBeGreaterThanOrEqual(count);
   return (await readOutbox(recipient))[count - 1];
+}
+
+/** The emulator scans a whole collection for each listener, so a test leaves the listed ones empty. */
+async function deleteListedDocuments({ collections }, userId) {
+  await Promise.all([
+    deleteMatching(collections.devices.where('ownerId', '==', userId)),
+    deleteMatching(collections.shares.where('ownerId', '==', userId)),
+    deleteMatching(collections.groupMembers.where('userId', '==', userId)),
+    deleteMatching(collections.alarms.where('recipientIds', 'array-contains', userId)),
+  ]);
 }
 
 /** All browser tests share one project, so each creates its own members, units and devices. */

@@ -1,8 +1,8 @@
 import { FUNCTIONS_URL, LOOPBACK_HOST, PORTS } from '../../../dev/config';
 import { listen } from '../../../dev/listen';
-import { trackListenSessions } from './emulatorCleanup';
 import { denyCamera } from './fakeCamera';
 import { createFaultyLink } from './faultyLink';
+import { startFirestoreRelay } from './firestoreRelay';
 import { createPageProxy } from './pageProxy';
 import { createSavedSession } from './savedSession';
 
@@ -25,7 +25,7 @@ async function setNetwork(page, type) {
 
 /** Runs in the page. A reload keeps what the app has stored since. */
 function seedLocalStorage(entries) {
-  if (sessionStorage.isSeeded) return;
+  if (location.href === 'about:blank' || sessionStorage.isSeeded) return;
   sessionStorage.isSeeded = true;
   Object.assign(localStorage, entries);
 }
@@ -40,8 +40,9 @@ export async function openPhone({
   ...contextOptions
 }) {
   const serverLink = createFaultyLink();
-  const serverRoutes = {};
-  for (const port of [PORTS.gateway, PORTS.auth, PORTS.firestore, PORTS.functions]) {
+  const firestoreRelay = await startFirestoreRelay();
+  const serverRoutes = { [PORTS.firestore]: await serverLink.openRelay(() => firestoreRelay.port) };
+  for (const port of [PORTS.gateway, PORTS.auth, PORTS.functions]) {
     serverRoutes[port] = await serverLink.openRelay(() => port);
   }
   const proxy = await listen(createPageProxy({ ...serverRoutes, ...routes }));
@@ -54,7 +55,6 @@ export async function openPhone({
   const page = await context.newPage();
   await page.addInitScript(seedLocalStorage, entries);
   if (isCameraDenied) await page.addInitScript(denyCamera);
-  const endListenSessions = trackListenSessions(page);
 
   return {
     page: Object.assign(page, {
@@ -64,7 +64,7 @@ export async function openPhone({
     }),
     async close() {
       await context.close();
-      await endListenSessions();
+      await firestoreRelay.close();
       proxy.close();
       serverLink.close();
     },
