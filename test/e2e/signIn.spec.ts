@@ -107,7 +107,7 @@ test('a revoked session is refused at its next call and goes to Sign In', async 
   expect((await backend.readDocument(`units/${serial}`)).deviceId).toBeNull();
 });
 
-test('a start with a valid session requests no new token, which would restart the listeners', async ({
+test('checking the session requests no new token, which would restart the listeners', async ({
   backend,
   openApp,
 }) => {
@@ -117,6 +117,8 @@ test('a start with a valid session requests no new token, which would restart th
 
   await page.goto('/');
   await waitForSavedList(page, 'devices');
+  await setAppVisible(page, false);
+  await Promise.all([page.waitForResponse('**/api'), setAppVisible(page, true)]);
 
   expect(urls.filter((url) => url.includes('securetoken'))).toEqual([]);
 });

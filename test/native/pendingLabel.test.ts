@@ -18,6 +18,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getInitialURL: jest.fn(),
 }));
+jest.mock('firebase/functions', () => ({ httpsCallable: () => async () => ({ data: null }) }));
 jest.mock('../../src/services/firebase/connection', () => ({ getConnection: jest.fn() }));
 jest.mock('../../src/stores/userSubscriptions', () => ({}));
 jest.useFakeTimers();

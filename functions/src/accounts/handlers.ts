@@ -21,6 +21,9 @@ export const accountHandlers: Handlers<typeof accountOperations> = {
   requestCode: (context, { language, ...scope }) =>
     sendCode(context, scope, { language, requester: context.clientIp }),
 
+  // Every member operation is refused without a valid session before its handler runs.
+  async checkSession() {},
+
   async deleteAccount(context, { password }) {
     await assertOwnPassword(context, password);
     await eraseAccount(context, context.userId);

@@ -19,8 +19,7 @@ export function ServerChecks() {
     if (isForeground) return startReachabilityChecks();
   }, [isForeground]);
 
-  // Not on mount: Firebase Authentication has just checked the session, and the new token would
-  // restart every Firestore listener in the middle of its first load.
+  // Not on mount: Firebase Authentication has just checked the session itself.
   useEffect(() => {
     const timer = setInterval(verifySessionIfActive, SESSION_CHECK_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', verifySessionIfActive);

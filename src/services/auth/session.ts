@@ -2,6 +2,7 @@ import { FirebaseError } from 'firebase/app';
 import { AuthErrorCodes, onAuthStateChanged, signOut } from 'firebase/auth';
 import { z } from 'zod';
 
+import { callApi } from '../firebase/callApi';
 import { getConnection } from '../firebase/connection';
 import { defineSavedValue } from '../storage/savedValue';
 
@@ -43,19 +44,20 @@ export function watchSessionEnd(userId: string, onEnd: () => void): () => void {
 }
 
 /**
- * Forces a token refresh, and signs out if the account was revoked, disabled or deleted. Resolves to
- * true if a user is still signed in.
+ * Signs out if the session was revoked, or its account disabled or deleted. Resolves to true if a
+ * user is still signed in.
  */
 export async function verifySession(): Promise<boolean> {
   const { auth } = getConnection();
   await auth.authStateReady();
-  try {
-    await auth.currentUser?.getIdToken(true);
-  } catch (error) {
-    // Any other failure, such as a missing network, says nothing about the session.
-    if (error instanceof FirebaseError && REFUSED_TOKEN_CODES.includes(error.code)) {
+  if (auth.currentUser === null) return false;
+
+  // A forced token refresh would tell the same, but a new token restarts every Firestore listener.
+  await callApi('checkSession', {}).catch(async ({ cause }: Error) => {
+    // `callApi` signs out if `api` refuses the session. A missing network says nothing about it.
+    if (cause instanceof FirebaseError && REFUSED_TOKEN_CODES.includes(cause.code)) {
       await signOut(auth);
     }
-  }
+  });
   return auth.currentUser !== null;
 }

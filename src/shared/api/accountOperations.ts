@@ -102,6 +102,7 @@ export const accountOperations = {
     input: anyCodeSchema,
     output: z.void(),
   }),
+  checkSession: defineOperation({ access: 'member', input: z.object({}), output: z.void() }),
   deleteAccount: defineOperation({
     access: 'member',
     input: z.object({ password: currentPasswordSchema }),

@@ -142,6 +142,7 @@ export const OPERATION_TABLE = {
   },
   // Only the owner has a link.
   unlinkMessaging: { expected: IGNORED_UNLESS_OWNER },
+  checkSession: { expected: expectOfMembers(WRITES_NOTHING) },
   deleteAccount: {
     expected: expectOfMembers(WRITES),
     getInput: (scenario, { password }) => ({ password }),
