@@ -185,6 +185,14 @@ test('SMS codes are limited across numbers and IP addresses', async () => {
   assert.equal(backend.outbox.sms.length, 1);
 });
 
+test("a failed send does not count against the server's SMS limit", async (t) => {
+  const backend = createAccountBackend();
+  await setRemainingAttempts(backend, SMS_PER_SERVER, 'server', 1);
+  failSmsSends(t, backend, 1);
+  await assert.rejects(backend.requestCode(PHONE, 'register'), { code: 'code-not-sent' });
+  await assert.doesNotReject(backend.requestCode(PHONE, 'register'));
+});
+
 test('e-mail codes are sent while the SMS limit is reached', async () => {
   const backend = createAccountBackend();
   await setRemainingAttempts(backend, SMS_PER_SERVER, 'server', 0);

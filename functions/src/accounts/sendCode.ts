@@ -49,7 +49,12 @@ function selectSender(context: Context, to: string): SendMessage {
   if (!smsSender) throw new AppError('sms-not-offered');
   return async ({ text }) => {
     await consumeAttempt(context, SMS_PER_SERVER, 'server');
-    await smsSender.sendSms({ to, text });
+    try {
+      await smsSender.sendSms({ to, text });
+    } catch (error) {
+      await refundAttempt(context, SMS_PER_SERVER, 'server');
+      throw error;
+    }
   };
 }
 

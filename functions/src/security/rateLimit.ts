@@ -47,7 +47,7 @@ export async function consumeAttempt(
   });
 }
 
-/** Reverts `consumeAttempt` after a success, for a limit that counts only failed attempts. */
+/** Reverts `consumeAttempt` for an attempt whose outcome `limit` does not count. */
 export async function refundAttempt(
   context: DatabaseContext,
   limit: RateLimit,
