@@ -4,7 +4,11 @@ import { create } from 'zustand';
 
 import type { LocalDevice } from '@/lan/localDevice';
 import { getNaturalSortKey } from '@/lib/textKeys';
-import { savedLocalPanels, setLocalPassword } from '@/services/lan/localPanelStorage';
+import {
+  getLocalPassword,
+  savedLocalPanels,
+  setLocalPassword,
+} from '@/services/lan/localPanelStorage';
 
 export { getLocalPassword, setLocalPassword } from '@/services/lan/localPanelStorage';
 
@@ -43,23 +47,40 @@ function changePanel(panelId: string, changes: Partial<LocalDevice>): Promise<vo
   );
 }
 
+/** Saves `password`, and restores the previous one if `changeList` fails. */
+async function changeWithPassword(
+  panelId: string,
+  password: string,
+  changeList: () => Promise<void>,
+): Promise<void> {
+  const previousPassword = await getLocalPassword(panelId);
+  await setLocalPassword(panelId, password);
+  try {
+    await changeList();
+  } catch (error) {
+    await setLocalPassword(panelId, previousPassword ?? '');
+    throw error;
+  }
+}
+
 export async function addLocalPanel({ vncPassword, ...fields }: LocalPanelSettings): Promise<void> {
   const id = randomUUID();
-  await setLocalPassword(id, vncPassword);
-  await changePanels((panels) => [...panels, { ...fields, id, lastSeen: null }]);
+  await changeWithPassword(id, vncPassword, () =>
+    changePanels((panels) => [...panels, { ...fields, id, lastSeen: null }]),
+  );
 }
 
 export async function updateLocalPanel(
   panelId: string,
   { vncPassword, ...fields }: LocalPanelSettings,
 ): Promise<void> {
-  await setLocalPassword(panelId, vncPassword);
-  await changePanel(panelId, fields);
+  await changeWithPassword(panelId, vncPassword, () => changePanel(panelId, fields));
 }
 
 export async function removeLocalPanel(panelId: string): Promise<void> {
-  await setLocalPassword(panelId, '');
-  await changePanels((panels) => panels.filter((panel) => panel.id !== panelId));
+  await changeWithPassword(panelId, '', () =>
+    changePanels((panels) => panels.filter((panel) => panel.id !== panelId)),
+  );
 }
 
 export function markLocalPanelSeen(panelId: string): Promise<void> {
