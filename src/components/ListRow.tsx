@@ -28,7 +28,6 @@ interface Props extends Pick<
 
 export function ListRow({
   title,
-
   subtitle,
   leading,
   trailing,

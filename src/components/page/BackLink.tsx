@@ -26,7 +26,13 @@ export function BackLink({ previousTitle, collapseProgress }: Props) {
     <Touchable aria-label={label} onPress={goBack} style={styles.link}>
       <Icon name="chevron-back" size={24} tone="text" />
       <Animated.View aria-hidden style={[styles.label, fadeStyle]}>
-        <ThemedText variant="rowTitle" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <ThemedText
+          variant="rowTitle"
+          tone="muted"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.5}
+        >
           {previousTitle}
         </ThemedText>
       </Animated.View>
