@@ -3,24 +3,18 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { i18n } from '@/locales/i18n';
 import { getAdapters } from '@/services/adapters';
 import { useLanguage, usePreferenceStore } from '@/stores/preferenceStore';
-import { COLOR_SCHEMES, type ColorScheme } from '@/theme/colorSchemes';
+import type { ColorScheme } from '@/theme/colorSchemes';
 import { ColorSchemeContext } from '@/theme/styles';
 
 import { ConfirmationOutlet } from '../overlay/ConfirmationOutlet';
 import { ToastOutlet } from '../overlay/ToastOutlet';
-
-function usePreferredColors(): ColorScheme {
-  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
-  const appearance = usePreferenceStore((state) => state.appearance);
-  return COLOR_SCHEMES[appearance === 'system' ? systemScheme : appearance];
-}
+import { usePreferredColors } from './usePreferredColors';
 
 function getNavigationTheme(colors: ColorScheme) {
   const baseTheme = colors.name === 'dark' ? DarkTheme : DefaultTheme;
