@@ -142,3 +142,15 @@ for (const deviceCount of [31, 300]) {
     await expect(getVisibleText(page, 'Tank level low').first()).toBeVisible();
   });
 }
+
+test('a list stays virtualised while another screen covers it', async ({ backend, openApp }) => {
+  const owner = await backend.addMember('Owner');
+  await writeFleet(backend.context, owner.id, 100);
+  const page = await openApp(owner);
+
+  await getDeviceRow(page, 'Line 1').tap();
+  await getButton(page, 'Back, Devices').tap();
+
+  await expect(getDeviceRow(page, 'Line 1')).toBeVisible();
+  expect(await getDeviceRows(page).count()).toBeLessThan(50);
+});
