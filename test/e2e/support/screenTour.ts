@@ -37,7 +37,7 @@ export async function prepareScreenTour({ backend, startPanel }) {
     ...route,
     path: resolveUrl(route.pattern, params),
   }));
-  return { owner, storage, routes };
+  return { owner, groupId, storage, routes };
 }
 
 /** Opens `path` without a page load, and waits until nothing on its screen is loading. */
