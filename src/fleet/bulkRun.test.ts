@@ -39,9 +39,9 @@ function countStatuses({ items }) {
   return countBy(items, ({ status }) => status);
 }
 
-test('250 devices are sent in three requests', () => {
-  const sizes = createRun(250).pendingRequests.map(({ deviceIds }) => deviceIds.length);
-  assert.deepEqual(sizes, [100, 100, 50]);
+test('550 devices are sent in three requests', () => {
+  const sizes = createRun(550).pendingRequests.map(({ deviceIds }) => deviceIds.length);
+  assert.deepEqual(sizes, [250, 250, 50]);
 });
 
 test('a refused device counts as skipped, and a failed one as remaining', () => {
@@ -58,25 +58,25 @@ test('failed and skipped devices are listed before the done ones', () => {
 });
 
 test('a lost response leaves its devices not confirmed and the later ones not sent', () => {
-  const run = failNextRequest(resolveNextRequest(createRun(250)), 'not-confirmed');
-  assert.deepEqual(countStatuses(run), { done: 100, notConfirmed: 100, notSent: 50 });
+  const run = failNextRequest(resolveNextRequest(createRun(550)), 'not-confirmed');
+  assert.deepEqual(countStatuses(run), { done: 250, notConfirmed: 250, notSent: 50 });
 });
 
 test('a request that could not be sent leaves no device unconfirmed', () => {
-  const run = failNextRequest(resolveNextRequest(createRun(250)), 'offline');
-  assert.deepEqual(countStatuses(run), { done: 100, notSent: 150 });
+  const run = failNextRequest(resolveNextRequest(createRun(550)), 'offline');
+  assert.deepEqual(countStatuses(run), { done: 250, notSent: 300 });
 });
 
 test('a refusal of the first request rejects the run', () => {
-  assert.equal(isRejected(failNextRequest(createRun(250), 'account-not-found')), true);
+  assert.equal(isRejected(failNextRequest(createRun(550), 'account-not-found')), true);
 });
 
 test('a lost response to the first request does not reject the run', () => {
-  assert.equal(isRejected(failNextRequest(createRun(250), 'not-confirmed')), false);
+  assert.equal(isRejected(failNextRequest(createRun(550), 'not-confirmed')), false);
 });
 
 test('a retry repeats the unanswered requests with their ids', () => {
-  const run = resolveNextRequest(createRun(250));
+  const run = resolveNextRequest(createRun(550));
   const retry = prepareRetry(failNextRequest(run, 'not-confirmed'), randomUUID);
   assert.deepEqual(retry.pendingRequests, run.pendingRequests);
 });

@@ -5,8 +5,11 @@ import { hasErrorCode } from '@/shared/errors';
 
 import type { FleetDevice } from './fleetDevice';
 
-/** Small enough to show progress, and to be answered well within the request timeout. */
-export const DEVICES_PER_REQUEST = 100;
+/**
+ * The server runs a request's transactions concurrently, so fewer requests are faster. This size
+ * still shows progress, and is answered well within the request timeout.
+ */
+export const DEVICES_PER_REQUEST = 250;
 
 /** In the order of the result list, which starts with what needs attention. */
 export const BULK_STATUSES = [

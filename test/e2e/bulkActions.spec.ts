@@ -165,7 +165,7 @@ for (const fault of ['cut', 'freeze']) {
   }) => {
     const owner = await backend.addMember('Owner');
     const guest = await backend.addMember('Guest');
-    const devices = await writeFleet(backend.context, owner.id, 210);
+    const devices = await writeFleet(backend.context, owner.id, 260);
     const page = await openGroup({ backend, openApp }, owner, devices);
     let requestCount = 0;
     await page.route('**/api', async (route) => {
@@ -176,16 +176,16 @@ for (const fault of ['cut', 'freeze']) {
     await openBulkAction(page, 'Share');
     await page.getByLabel('Phone or e-mail').fill(guest.email);
     await submitAndConfirm(page, 'Share');
-    await expect(page.getByRole('progressbar', { name: '100 of 210 finished' })).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: '250 of 260 finished' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Try again' })).toBeDisabled({ timeout: 40_000 });
-    await expect(getResultRow(page, 'Line 101')).toContainText('not confirmed');
+    await expect(getResultRow(page, 'Line 251')).toContainText('not confirmed');
 
     page.serverLink.restore();
     await page.getByRole('button', { name: 'Try again' }).tap();
 
-    await expect(page.getByText('210 done', { exact: true })).toBeVisible();
+    await expect(page.getByText('260 done', { exact: true })).toBeVisible();
     const entries = backend.context.collections.activity.where('actorId', '==', owner.id);
-    expect((await entries.get()).size).toBe(210);
+    expect((await entries.get()).size).toBe(260);
   });
 }
 
