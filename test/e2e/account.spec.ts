@@ -33,14 +33,19 @@ async function expectAcceptedSession(page, backend, password) {
   await getButton(page, /^Back/).tap();
 }
 
-async function changeEmail(page, backend, email, password) {
+async function requestEmailChange(page, backend, email, password) {
   await getButton(page, /^E-mail/).tap();
   await submitForm(
     page,
     { 'New e-mail address': email, 'Current password': password },
     'Send code',
   );
-  await submitForm(page, { Code: await readCode(backend, email) }, 'Save');
+  return readCode(backend, email);
+}
+
+async function changeEmail(page, backend, email, password) {
+  const code = await requestEmailChange(page, backend, email, password);
+  await submitForm(page, { Code: code }, 'Save');
   await expect(page.getByRole('button', { name: email })).toBeVisible();
 }
 
@@ -97,6 +102,24 @@ test('a phone account adds an e-mail and stays signed in, although the response 
   await changeEmail(page, backend, createEmail(), member.password);
 
   await expectAcceptedSession(page, backend, member.password);
+});
+
+test('fault: a change of e-mail whose request is lost is not confirmed, and succeeds on retry', async ({
+  backend,
+  openApp,
+}) => {
+  const member = await backend.addMember('Service Engineer');
+  const newEmail = createEmail();
+  const page = await openApp(member, { path: '/account' });
+  const code = await requestEmailChange(page, backend, newEmail, member.password);
+  await expect(page.getByRole('timer')).toBeVisible();
+  await page.route('**/api', (route) => route.abort('connectionreset'), { times: 1 });
+
+  await submitForm(page, { Code: code }, 'Save');
+  await expect(page.getByRole('alert')).toContainText('not confirmed');
+  await getButton(page, 'Save').tap();
+
+  await expect(page.getByRole('button', { name: newEmail })).toBeVisible();
 });
 
 test('a changed mobile number signs in', async ({ backend, openApp }) => {

@@ -7,6 +7,8 @@ const ERROR_CODE_BY_AUTH_CODE: Record<string, ErrorCode> = {
   [AuthErrorCodes.INVALID_LOGIN_CREDENTIALS]: 'wrong-credentials',
   [AuthErrorCodes.INVALID_PASSWORD]: 'wrong-credentials',
   [AuthErrorCodes.USER_DELETED]: 'wrong-credentials',
+  // Reauthentication reports an unknown login address with this code.
+  [AuthErrorCodes.USER_MISMATCH]: 'wrong-credentials',
   [AuthErrorCodes.USER_DISABLED]: 'account-disabled',
   [AuthErrorCodes.EMAIL_EXISTS]: 'registration-incomplete',
   [AuthErrorCodes.INVALID_EMAIL]: 'invalid-input',
