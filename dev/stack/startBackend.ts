@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick, range } from 'es-toolkit';
 
 import { FUNCTIONS_URL, PORTS } from '../config';
 import { listen } from '../listen';
@@ -9,10 +9,11 @@ import { startEmulators } from './startEmulators';
 
 export const BACKEND_PORTS = pick(PORTS, ['gateway', 'auth', 'firestore', 'functions']);
 
-/** A function's first request starts its process, which can outlast the app's timeouts. */
-async function warmUpFunctions(): Promise<void> {
+/** A request that finds no idle worker starts a process, which can outlast the app's timeouts. */
+async function startFunctionWorkers(workerCount: number): Promise<void> {
   const urls = [`${FUNCTIONS_URL}/api`, `${FUNCTIONS_URL}/gateway/health`];
-  await Promise.all(urls.map((url) => fetch(url, { method: 'OPTIONS' })));
+  const requestUrls = range(workerCount).flatMap(() => urls);
+  await Promise.all(requestUrls.map((url) => fetch(url, { method: 'OPTIONS' })));
 }
 
 export async function assertBackendCanStart(): Promise<void> {
@@ -21,9 +22,9 @@ export async function assertBackendCanStart(): Promise<void> {
 }
 
 /** Starts the emulators and the gateway proxy, with an empty database. */
-export async function startBackend(): Promise<void> {
+export async function startBackend({ workersPerFunction = 1 } = {}): Promise<void> {
   await startEmulators();
-  await warmUpFunctions();
+  await startFunctionWorkers(workersPerFunction);
   const gateway = await listen(createGatewayProxy(), PORTS.gateway);
   onShutdown(gateway.close);
 }

@@ -81,7 +81,8 @@ export async function startFirestoreRelay() {
     async close() {
       server.close();
       await Promise.all(pendingPosts);
-      await Promise.all(Object.entries(sessions).map((entry) => removeListeners(...entry)));
+      // The emulator can drop a removal's connection. That costs time, and says nothing of the test.
+      await Promise.allSettled(Object.entries(sessions).map((entry) => removeListeners(...entry)));
     },
   };
 }

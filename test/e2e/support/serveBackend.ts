@@ -5,7 +5,8 @@ import { startScheduler } from '../../../dev/stack/startScheduler';
 
 runUntilShutdown(async () => {
   await assertBackendCanStart();
-  await startBackend();
+  // One for each of the three concurrent tests, and one for a second phone.
+  await startBackend({ workersPerFunction: 4 });
   startScheduler();
   console.log('The backend is ready. Test runs reuse it until you press Ctrl-C.');
 });
