@@ -1,15 +1,14 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { writeFleet } from '../support/writeFleet';
-import { openBulkAction, prepareBulkRemoval, prepareBulkTransfer } from './support/bulkScreens';
+import {
+  prepareBulkPushOff,
+  prepareBulkRemoval,
+  prepareBulkShare,
+  prepareBulkTransfer,
+} from './support/bulkScreens';
 import { expect, test } from './support/fixtures';
 import { getDeviceRows, waitForSavedList } from './support/fleetScreens';
-
-/** Presses the form's button, and then the button of the same name in its confirmation. */
-async function submitAndConfirm(page, name) {
-  await page.getByRole('button', { name, exact: true }).tap();
-  await page.getByRole('dialog').getByRole('button', { name }).tap();
-}
 
 function getResultRow(page, deviceName) {
   return page.getByText(deviceName, { exact: true }).filter({ visible: true }).locator('../..');
@@ -73,10 +72,7 @@ test('team: a bulk share with an end gives the guest each panel for that time', 
   const page = await openGroup({ backend, openApp }, owner, devices);
   const guestPage = await openApp(guest);
 
-  await openBulkAction(page, 'Share');
-  await page.getByLabel('Phone or e-mail').fill(guest.email);
-  await page.getByRole('radio', { name: '1 day' }).tap();
-  await submitAndConfirm(page, 'Share');
+  await (await prepareBulkShare(page, guest.email, '1 day')).tap();
 
   await expect(page.getByText('2 done')).toBeVisible();
   await expect(guestPage.getByRole('button', { name: /^Line/ })).toHaveCount(2);
@@ -93,9 +89,7 @@ test('a bulk share with an unknown account keeps the form and its input', async 
   const { owner, devices } = await createPartlySharedFleet(backend);
   const page = await openGroup({ backend, openApp }, owner, devices);
 
-  await openBulkAction(page, 'Share');
-  await page.getByLabel('Phone or e-mail').fill('unknown@example.com');
-  await submitAndConfirm(page, 'Share');
+  await (await prepareBulkShare(page, 'unknown@example.com')).tap();
 
   await expect(page.getByRole('alert')).toContainText('No account has this phone number or e-mail');
   await expect(page.getByLabel('Phone or e-mail')).toHaveValue('unknown@example.com');
@@ -131,9 +125,7 @@ test('push is turned off for the selection on the Devices tab', async ({ backend
   await page.getByRole('button', { name: 'Select', exact: true }).tap();
   await page.getByRole('checkbox', { name: 'Line 2' }).tap();
 
-  await openBulkAction(page, 'Push settings');
-  await page.getByRole('radio', { name: 'Push off' }).tap();
-  await submitAndConfirm(page, 'Turn push off');
+  await (await prepareBulkPushOff(page)).tap();
 
   await expect(page.getByText('1 done')).toBeVisible();
   expect(await readDeviceField(backend, devices, 'pushEnabled')).toEqual([true, false]);
@@ -173,9 +165,7 @@ for (const fault of ['cut', 'freeze']) {
       await route.fallback();
     });
 
-    await openBulkAction(page, 'Share');
-    await page.getByLabel('Phone or e-mail').fill(guest.email);
-    await submitAndConfirm(page, 'Share');
+    await (await prepareBulkShare(page, guest.email)).tap();
     await expect(page.getByRole('progressbar', { name: '250 of 260 finished' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Try again' })).toBeDisabled({ timeout: 40_000 });
     await expect(getResultRow(page, 'Line 251')).toContainText('not confirmed');
