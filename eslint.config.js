@@ -33,7 +33,15 @@ const IMPORT_ZONES = [
 ];
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', '.cache', '**/android', '**/ios']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/expo-env.d.ts',
+    '.cache',
+    'test-results',
+    '**/android',
+    '**/ios',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
